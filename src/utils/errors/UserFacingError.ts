@@ -1,0 +1,8 @@
+/** A failure whose `message` is written for the app's user and is shown unchanged. */
+export class UserFacingError extends Error {
+  override name = 'UserFacingError';
+}
+
+export function getUserMessage(error: unknown, fallbackMessage: string): string {
+  return error instanceof UserFacingError ? error.message : fallbackMessage;
+}
