@@ -23,8 +23,8 @@ test.each([
     [3, 1, 5, 1, 3],
     [-90, -45, 0, 45, 90],
   ],
-])('listWallHeadings turns walls of widths %j to %j', (widthsUm, expected) => {
-  const walls = widthsUm.map((widthUm) => ({ widthUm, turnDegrees: null }));
+])('listWallHeadings turns walls of widths %j m to %j', (widthsM, expected) => {
+  const walls = widthsM.map((widthM) => ({ widthUm: widthM * 1e6, turnDegrees: null }));
 
   expect(listWallHeadings(walls)).toEqual(expected);
 });
