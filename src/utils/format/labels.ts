@@ -10,6 +10,17 @@ export const UNIT_SYSTEM_LABELS: Record<UnitSystem, string> = {
   metric: 'Metric',
 };
 
+export const LENGTH_BOX_LABELS = {
+  imperial: {
+    majorUnitText: { name: 'feet', symbol: 'ft' },
+    minorUnitText: { name: 'inches', symbol: 'in' },
+  },
+  metric: {
+    majorUnitText: { name: 'meters', symbol: 'm' },
+    minorUnitText: { name: 'centimeters', symbol: 'cm' },
+  },
+};
+
 export const UNIT_LABELS: Record<MaterialUnit, string> = {
   sqft: 'sq ft',
   m2: 'm²',

@@ -18,4 +18,5 @@ export const MAX_PANEL_SIDE_UM = 30_000_000;
 export const MAX_PERIMETER_UM = 120_000_000;
 export const MAX_CUSTOM_AREA_UM2 = 900_000_000_000_000;
 export const MAX_ROLL_SIZE_UM = 3_000_000_000;
-export const MAX_CUT_ALLOWANCE_UM = 1_000_000;
+/** Below one foot, so that it fits the single inch or centimeter box of its field. */
+export const MAX_CUT_ALLOWANCE_UM = 300_000;

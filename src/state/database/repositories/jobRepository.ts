@@ -57,3 +57,12 @@ export async function insertJob(
   await upsertRows(executor, tables.jobCharges, job.charges);
   await upsertRows(executor, tables.quoteOptions, job.options);
 }
+
+/** Sets the `sortOrder` of each row to its index in `orderedIds`. */
+export async function updateSortOrders(executor: Executor, table: Table<{ sortOrder: number }>, orderedIds: string[]): Promise<void> {
+  await executor.executeStatement(
+    `UPDATE ${table.name} SET sortOrder = ordered.key
+     FROM json_each(?) AS ordered WHERE ${table.name}.id = ordered.value`,
+    [JSON.stringify(orderedIds)],
+  );
+}

@@ -1,0 +1,10 @@
+type FailureSwitch = 'deny-camera' | 'low-storage' | 'fail-writes' | 'no-share-target';
+
+/** Switches are read from the URL fragment, such as `#low-storage,deny-camera`, on each use. */
+export function isSwitchOn(name: FailureSwitch): boolean {
+  return location.hash.slice(1).split(',').includes(name);
+}
+
+export function throwIfSwitchOn(name: FailureSwitch): void {
+  if (isSwitchOn(name)) throw new Error(`Simulated failure: the ${name} switch is on`);
+}

@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './dev/server/chromium.mts';
+
+const port = Number(process.env.E2E_PORT ?? 5199);
+
+export default defineConfig({
+  testDir: '__tests__/e2e',
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  workers: 2,
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-US',
+    actionTimeout: 30_000,
+    launchOptions: getChromiumLaunchOptions(),
+  },
+  webServer: { command: `npm run dev -- --port ${port} --strictPort`, port },
+});

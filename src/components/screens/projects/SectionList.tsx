@@ -1,0 +1,91 @@
+import { type ReactElement, useMemo } from 'react';
+import { groupBy } from '../../../utils/collections/groupBy';
+import type { Job } from '../../../utils/model/job';
+import type { Panel } from '../../../utils/model/panel';
+import type { Section } from '../../../utils/model/section';
+import { useStackNavigation } from '../../navigation/routes';
+import { SPACING } from '../../theme/metrics';
+import { Card } from '../../ui/Card';
+import { Column } from '../../ui/Column';
+import { Text } from '../../ui/Text';
+import { VirtualList } from '../../ui/VirtualList';
+import { SectionHeader } from '../sections/SectionHeader';
+import type { PanelSelection } from '../selection/usePanelSelection';
+import { AddActions } from './AddActions';
+import { PanelMap } from './PanelMap';
+import { PanelRow } from './PanelRow';
+
+export type SectionView = 'map' | 'list';
+
+type ListItem =
+  | { type: 'section'; id: string; section: Section; panels: Panel[] }
+  | { type: 'panel'; id: string; panel: Panel };
+
+function listItems(job: Job, view: SectionView): ListItem[] {
+  const panelsBySectionId = groupBy(job.panels, (panel) => panel.sectionId);
+  return job.sections.flatMap((section): ListItem[] => {
+    const panels: Panel[] = panelsBySectionId.get(section.id) ?? [];
+    const listedPanels = view === 'list' ? panels : [];
+    return [
+      { type: 'section', id: section.id, section, panels },
+      ...listedPanels.map((panel): ListItem => ({ type: 'panel', id: panel.id, panel })),
+    ];
+  });
+}
+
+type Props = { job: Job; view: SectionView; selection: PanelSelection; header: ReactElement };
+
+export function SectionList({ job, view, selection, header }: Props): ReactElement {
+  const { project } = job;
+  const { selectedIds } = selection;
+  const navigation = useStackNavigation();
+  const items = useMemo(() => listItems(job, view), [job, view]);
+
+  function pressPanel(panel: Panel): void {
+    if (selectedIds) {
+      selection.togglePanels([panel]);
+    } else {
+      navigation.navigate('PanelEditor', { projectId: project.id, panelId: panel.id });
+    }
+  }
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (item.type === 'panel') {
+      return <PanelRow panel={item.panel} unitSystem={project.units} isSelected={selectedIds?.has(item.id)} onPress={() => pressPanel(item.panel)} />;
+    }
+    const { section, panels } = item;
+    const sectionHeader = <SectionHeader job={job} section={section} panels={panels} selection={selection} />;
+    if (view === 'list') return <Column style={{ padding: SPACING.md }}>{sectionHeader}</Column>;
+    return (
+      <Card>
+        {sectionHeader}
+        {panels.length === 0 ? (
+          <Text variant="caption">Tap + to add the first panel.</Text>
+        ) : (
+          <PanelMap key={section.id} panels={panels} selectedIds={selectedIds} onPressPanel={pressPanel} />
+        )}
+      </Card>
+    );
+  }
+
+  const footer = (
+    <Column gap="md" style={{ paddingTop: SPACING.md }}>
+      {!selectedIds && <AddActions job={job} />}
+      {project.notes !== '' && (
+        <Card title="Notes">
+          <Text>{project.notes}</Text>
+        </Card>
+      )}
+    </Column>
+  );
+  return (
+    <VirtualList
+      data={items}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+    />
+  );
+}

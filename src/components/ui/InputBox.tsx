@@ -1,0 +1,75 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
+import { type TextVariant, TYPOGRAPHY } from '../theme/typography';
+import { useTheme } from '../theme/useTheme';
+import { Text } from './Text';
+
+export type InputBoxProps = Omit<TextInputProps, 'style'> & {
+  ref?: Ref<TextInput>;
+  /** The accessible name. A field shows its own visible label. */
+  label: string;
+  icon?: LucideIcon;
+  suffix?: string;
+  variant?: TextVariant;
+  isActive?: boolean;
+  isInvalid?: boolean;
+};
+
+export function InputBox(props: InputBoxProps): ReactElement {
+  const { label, icon: Icon, suffix, variant = 'body', isActive, isInvalid, textAlign, ...inputProps } = props;
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.box,
+        { borderColor: colors.inputBorder, backgroundColor: colors.surface },
+        isActive && { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+        isInvalid && { borderColor: colors.error },
+      ]}
+    >
+      {Icon && <Icon size={20} color={colors.textSecondary} style={styles.icon} />}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primary}
+        style={[
+          styles.input,
+          TYPOGRAPHY[variant],
+          { color: colors.text, textAlign },
+          textAlign === 'right' && styles.rightAligned,
+          props.multiline && styles.multiline,
+        ]}
+        {...inputProps}
+      />
+      {suffix !== undefined && (
+        <Text variant="caption" style={styles.suffix}>
+          {suffix}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+  icon: { marginLeft: SPACING.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
+  rightAligned: { paddingLeft: SPACING.xs },
+  multiline: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  suffix: { flexShrink: 0 },
+});

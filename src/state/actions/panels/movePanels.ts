@@ -1,0 +1,23 @@
+import { getNextSortOrder } from '../../../utils/collections/getNextSortOrder';
+import { groupIntoBays } from '../../../utils/layout/groupIntoBays';
+import { listUnstackedPanels } from '../../../utils/panels/listUnstackedPanels';
+import { listProjectPanels } from '../../database/repositories/jobRepository';
+import { upsertRows } from '../../database/rows';
+import { tables } from '../../database/tables';
+import type { Dependencies } from '../../services/Dependencies';
+import { runProjectTransaction } from '../projects/runProjectTransaction';
+
+/** Appends the panels to `sectionId`. Those that shared a bay still do. */
+export function movePanels(dependencies: Dependencies, projectId: string, panelIds: string[], sectionId: string): Promise<void> {
+  const selectedIds = new Set(panelIds);
+  return runProjectTransaction(dependencies, projectId, async (executor) => {
+    const panels = await listProjectPanels(executor, projectId);
+    const outsidePanels = panels.filter((panel) => panel.sectionId !== sectionId);
+    const firstSortOrder = getNextSortOrder(panels);
+    const movedPanels = groupIntoBays(outsidePanels)
+      .map((bay) => bay.filter(({ id }) => selectedIds.has(id)))
+      .flatMap((bay) => bay.map((panel, index) => ({ ...panel, isStacked: index > 0 })))
+      .map((panel, index) => ({ ...panel, sectionId, sortOrder: firstSortOrder + index }));
+    await upsertRows(executor, tables.panels, [...listUnstackedPanels(outsidePanels, panelIds), ...movedPanels]);
+  });
+}

@@ -1,0 +1,37 @@
+import { createDefaultEstimate } from '../defaults/createDefaultEstimate';
+import type { Job } from '../model/job';
+
+/** A repeat visit: the same customer and measurements, with no damage and today's default pricing. */
+export function copyJob(job: Job, now: Date, createId: () => string): Job {
+  const projectId = createId();
+  const createdAt = now.toISOString();
+  const copiedIds = new Map<string, string>();
+
+  function getCopiedId(id: string): string {
+    const copiedId = copiedIds.get(id) ?? createId();
+    copiedIds.set(id, copiedId);
+    return copiedId;
+  }
+
+  return {
+    ...job,
+    project: { ...job.project, id: projectId, status: 'draft', createdAt, updatedAt: createdAt },
+    sections: job.sections.map((section) => ({
+      ...section,
+      id: getCopiedId(section.id),
+      projectId,
+      parentSectionId: section.parentSectionId && getCopiedId(section.parentSectionId),
+    })),
+    panels: job.panels.map((panel) => ({
+      ...panel,
+      id: createId(),
+      sectionId: getCopiedId(panel.sectionId),
+      damage: 'none',
+      action: 'keep',
+      laborOverride: null,
+    })),
+    estimate: createDefaultEstimate(projectId, job.business),
+    charges: [],
+    options: [],
+  };
+}
