@@ -7,7 +7,7 @@ import {
   types,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import { UserFacingError } from '../../utils/errors/UserFacingError';
+import { assertFreeSpace } from '../backup/assertFreeSpace';
 import type { DialogOutcome, DocumentPicker } from '../services/documentServices';
 import { getFileName, getParentDirectory, toFilePath, toFileUri } from './filePaths';
 import { assertFileExists, deleteCachedPath, nativeFileStore } from './nativeFileStore';
@@ -26,12 +26,7 @@ async function pickZipOnAndroid(): Promise<string> {
   // Document providers label zip files inconsistently, so a type filter would hide backups.
   const [{ uri, size: sizeBytes }] = await pick({ type: types.allFiles });
   // keepLocalCopy can crash when the disk fills. On iOS it only moves the system's own copy.
-  const freeBytes = await nativeFileStore.getFreeBytes();
-  if (sizeBytes !== null && freeBytes !== null && sizeBytes > freeBytes) {
-    throw new UserFacingError(
-      'There is not enough storage to open this file. Free up some space and try again.',
-    );
-  }
+  if (sizeBytes !== null) await assertFreeSpace(nativeFileStore, sizeBytes);
   return uri;
 }
 
