@@ -163,3 +163,12 @@ test.each<[string, (phone: TestDependencies) => unknown, string]>([
   expect(await readLastBackupTime(phone)).toBeNull();
   expect(listTemporaryPaths(phone)).toEqual([]);
 });
+
+test('shareBackup rejects and leaves nothing when there is no share target', async () => {
+  const phone = await createPhone(buildFullDataset());
+  phone.fileSharer.shareFile.mockRejectedValue(new Error('No activity found'));
+
+  await expect(shareBackup(phone, ignoreProgress)).rejects.toThrow('No share or print target');
+
+  expect(listTemporaryPaths(phone)).toEqual([]);
+});

@@ -105,7 +105,7 @@ test('merging reports a quote number that both phones issued', async () => {
 
   const result = await restoreZip(phone, await createZip(buildFullDataset()), MERGE);
 
-  expect(result).toEqual({ duplicateQuoteNos: ['Q-0001'] });
+  expect(result).toEqual({ projectCount: 2, duplicateQuoteNos: ['Q-0001'] });
 });
 
 test('merging refuses an id that belongs to a different project on each side', async () => {

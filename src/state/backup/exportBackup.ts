@@ -1,5 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { BACKUP_MESSAGES } from '../../utils/backup/backupMessages';
 import type { ProgressListener } from '../../utils/backup/BackupProgress';
+import { UserFacingError } from '../../utils/errors/UserFacingError';
 import { deleteTemporaryPath } from '../files/temporaryFiles';
 import type { Dependencies } from '../services/Dependencies';
 import type { DialogOutcome } from '../services/documentServices';
@@ -49,7 +51,8 @@ export async function shareBackup(
   const path = await prepareExportPath(dependencies);
   try {
     const { manifest } = await createBackup(dependencies, path, onProgress);
-    const outcome = await dependencies.fileSharer.shareFile({ path, mimeType: ZIP_MIME_TYPE });
+    const outcome = await dependencies.fileSharer.shareFile({ path, mimeType: ZIP_MIME_TYPE }).catch((cause: unknown) => {
+ throw new UserFacingError(BACKUP_MESSAGES.noShareTarget, { cause }); });
     return { outcome, missingFileCount: manifest.missingPaths.length };
   } catch (error) {
     await deleteTemporaryPath(dependencies, getExportDirectory(dependencies));

@@ -17,7 +17,7 @@ import { storeBackupFiles } from './storeBackupFiles';
 
 export type RestoreStrategy = { mode: 'replace' } | { mode: 'merge'; choices: MergeChoices };
 
-export type RestoreResult = { duplicateQuoteNos: string[] };
+export type RestoreResult = { projectCount: number; duplicateQuoteNos: string[] };
 
 /** Resolves with the rows that the database holds afterwards. */
 async function writeBackupRows(
@@ -54,7 +54,7 @@ export async function restoreBackup(
       onProgress({ stage: 'writing' });
       return dependencies.database.runTransaction(async (executor) => {
         const dataset = await writeBackupRows(executor, backupDataset, strategy);
-        return { duplicateQuoteNos: listDuplicateQuoteNos(dataset.quoteVersions) };
+        return { projectCount: dataset.projects.length, duplicateQuoteNos: listDuplicateQuoteNos(dataset.quoteVersions) };
       });
     });
   } finally {

@@ -25,6 +25,7 @@ export const BACKUP_MESSAGES = {
   unsafePath: 'This zip file is not safe to open: it would put files outside the backup.',
   invalidJson: 'The job data in this backup is damaged and cannot be read. Try another backup.',
   incompleteExport: 'The backup file came out incomplete. Free up storage space and try again.',
+  noShareTarget: 'No share or print target available. Use Save backup instead.',
   tooManyEntries: `A backup holds up to ${formatInteger(MAX_BACKUP_ENTRY_COUNT)} files, and this one has more.`,
   documentTooLarge: `A backup holds up to ${formatMegabytes(MAX_DOCUMENT_BYTES)} of job data, not counting photos and PDFs, and this one has more.`,
   tooManyPanels: (customerName: string): string =>

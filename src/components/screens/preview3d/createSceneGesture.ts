@@ -1,0 +1,60 @@
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import type { Point } from '../../../utils/geometry/buildPanelOutline';
+import { orbitCamera, zoomCamera } from '../../../utils/scene/orbitCamera';
+import {
+  findNearestViewport,
+  getOffsetFromCenter,
+  type Viewport,
+} from '../../../utils/scene/viewports';
+import type { CameraStore } from './createCameraStore';
+
+/** A touch that moves further is an orbit and can no longer become a tap. */
+const MAX_TAP_DISTANCE = 8;
+
+/** The callbacks run on the JavaScript thread, which owns the scene. */
+export function createSceneGesture(
+  cameraStore: CameraStore,
+  viewports: readonly Viewport[],
+  onTap: (point: Point) => void,
+): ComposedGesture {
+  const orbit = Gesture.Pan()
+    .withTestId('scene-orbit')
+    .runOnJS(true)
+    .minDistance(MAX_TAP_DISTANCE)
+    .maxPointers(1)
+    .onChange(({ changeX, changeY }) => {
+      cameraStore.setCamera(orbitCamera(cameraStore.getCamera(), { x: changeX, y: changeY }));
+    });
+
+  let startPoint: Point = { x: 0, y: 0 };
+  let previousPoint = startPoint;
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onStart(({ focalX, focalY }) => {
+      startPoint = { x: focalX, y: focalY };
+      previousPoint = startPoint;
+    })
+    .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
+      // When one finger lifts, the focal point jumps to the other.
+      if (numberOfPointers < 2) return;
+      const point = { x: focalX, y: focalY };
+      const viewport = findNearestViewport(viewports, startPoint);
+      const step = {
+        scaleChange,
+        previousFocalPoint: getOffsetFromCenter(viewport, previousPoint),
+        focalPoint: getOffsetFromCenter(viewport, point),
+      };
+      previousPoint = point;
+      cameraStore.setCamera(zoomCamera(cameraStore.getCamera(), step, viewport));
+    });
+
+  const tap = Gesture.Tap()
+    .withTestId('scene-tap')
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onEnd(({ x, y }, isSuccessful) => {
+      if (isSuccessful) onTap({ x, y });
+    });
+
+  return Gesture.Race(Gesture.Simultaneous(orbit, pinch), tap);
+}
