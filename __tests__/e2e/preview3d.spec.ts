@@ -43,7 +43,9 @@ function pinchAt(page: Page, { x, y }: Point, endDistance = 120) {
   });
 }
 
-test('a torn panel is red in Current and green at the same position in Proposed', async ({ page }) => {
+test('a torn panel is red in Current and green at the same position in Proposed', async ({
+  page,
+}) => {
   await openPreview(page);
   const redPixels = await findPixels(page, 'red');
 
@@ -109,7 +111,9 @@ test('the camera is where it was after the editor closes', async ({ page }) => {
 
 for (const panelCount of [90, 2_000]) {
   test(`Split takes 8 draw calls for ${panelCount} panels`, async ({ page }) => {
-    const overridesList = Array.from({ length: panelCount }, (_, index) => ({ isStacked: index % 10 > 0 }));
+    const overridesList = Array.from({ length: panelCount }, (_, index) => ({
+      isStacked: index % 10 > 0,
+    }));
     await openPreview(page, buildJob({ panels: buildPanels(overridesList) }));
 
     await selectMode(page, 'Split');

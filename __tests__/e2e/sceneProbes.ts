@@ -67,7 +67,10 @@ export async function findPixels(page: Page, color: 'red' | 'green') {
         sum.y += Math.floor(index / image.width);
       }
       const { left, top } = element.getBoundingClientRect();
-      return { count: sum.count, center: { x: left + sum.x / sum.count, y: top + sum.y / sum.count } };
+      return {
+        count: sum.count,
+        center: { x: left + sum.x / sum.count, y: top + sum.y / sum.count },
+      };
     },
     { png, color },
   );

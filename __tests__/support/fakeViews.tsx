@@ -19,7 +19,9 @@ export function createFakeViews({ fileStore, createId }: FakeServices): NativeVi
 
   return {
     PdfViewer: ({ uri }) => <View testID="pdf-viewer" aria-label={uri} />,
-    DatePicker: ({ label, value, onChange }) => <TextInput aria-label={label} value={value} onChangeText={onChange} />,
+    DatePicker: ({ label, value, onChange }) => (
+      <TextInput aria-label={label} value={value} onChangeText={onChange} />
+    ),
     Camera: FakeCamera,
     Canvas: () => <View testID="canvas" />,
   };

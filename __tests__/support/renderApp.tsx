@@ -12,7 +12,12 @@ type Options = { services?: FakeServices; nativeViews?: Partial<NativeViews> };
 /** Renders the whole App on a fresh install, or on `services`. */
 export async function renderApp(options: Options = {}) {
   const services = options.services ?? (await createFakeServices());
-  render(<App services={services} nativeViews={{ ...createFakeViews(services), ...options.nativeViews }} />);
+  render(
+    <App
+      services={services}
+      nativeViews={{ ...createFakeViews(services), ...options.nativeViews }}
+    />,
+  );
   await settleUpdates();
   return services;
 }

@@ -56,7 +56,9 @@ export async function pressKeys(keys: string) {
 
 /** The native header's back button is outside React, so this sends the event that it causes. */
 export async function goBack() {
-  const topScreen = screen.UNSAFE_root.findAll((node) => 'onNativeDismissCancelled' in node.props).at(-1)!;
+  const topScreen = screen.UNSAFE_root.findAll(
+    (node) => 'onNativeDismissCancelled' in node.props,
+  ).at(-1)!;
   act(() => topScreen.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }));
   await settleUpdates();
 }

@@ -12,7 +12,8 @@ export function createWorkletsPlugin(): Plugin {
     name: 'worklets',
     enforce: 'pre',
     transform: async (code, filename) => {
-      const isAppWorkletFile = APP_COMPONENT_FILE.test(filename) && WORKLET_LIBRARY_IMPORT.test(code);
+      const isAppWorkletFile =
+        APP_COMPONENT_FILE.test(filename) && WORKLET_LIBRARY_IMPORT.test(code);
       if (!isAppWorkletFile && !WORKLET_LIBRARY_FILE.test(filename)) return null;
       const result = await transformAsync(code, {
         filename,

@@ -15,8 +15,14 @@ export async function createObjectUrl(path: string, mimeType: string): Promise<s
   return URL.createObjectURL(new Blob([await readBlob(path)], { type: mimeType }));
 }
 
-export async function downloadFile(file: { path: string; mimeType: string }): Promise<DialogOutcome> {
+export async function downloadFile(file: {
+  path: string;
+  mimeType: string;
+}): Promise<DialogOutcome> {
   const href = await createObjectUrl(file.path, file.mimeType);
-  Object.assign(document.createElement('a'), { href, download: file.path.split('/').at(-1) }).click();
+  Object.assign(document.createElement('a'), {
+    href,
+    download: file.path.split('/').at(-1),
+  }).click();
   return 'completed';
 }

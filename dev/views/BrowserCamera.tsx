@@ -29,7 +29,9 @@ export function BrowserCamera({ ref, onReady }: CameraProps): ReactElement {
   }, []);
   useImperativeHandle(ref, () => ({
     capturePhoto: async () => {
-      const blob = await new Promise<Blob | null>((resolve) => canvasRef.current!.toBlob(resolve, 'image/jpeg'));
+      const blob = await new Promise<Blob | null>((resolve) =>
+        canvasRef.current!.toBlob(resolve, 'image/jpeg'),
+      );
       return writeCacheBlob(blob!);
     },
   }));

@@ -4,5 +4,11 @@ import { CANVAS_SETTINGS } from '../../src/components/nativeViews/canvasSettings
 import type { CanvasProps } from '../../src/components/nativeViews/NativeViews';
 
 export function BrowserCanvas(props: CanvasProps): ReactElement {
-  return <Canvas {...CANVAS_SETTINGS} {...props} style={{ position: 'absolute', inset: 0, pointerEvents: 'none' }} />;
+  return (
+    <Canvas
+      {...CANVAS_SETTINGS}
+      {...props}
+      style={{ position: 'absolute', inset: 0, pointerEvents: 'none' }}
+    />
+  );
 }

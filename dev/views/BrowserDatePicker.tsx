@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import type { DatePickerProps } from '../../src/components/nativeViews/NativeViews';
 import { useTheme } from '../../src/components/theme/useTheme';
 
-export function BrowserDatePicker({ label, value, minimumDate, onChange }: DatePickerProps): ReactElement {
+export function BrowserDatePicker({
+  label,
+  value,
+  minimumDate,
+  onChange,
+}: DatePickerProps): ReactElement {
   const { colors } = useTheme();
   return (
     <input

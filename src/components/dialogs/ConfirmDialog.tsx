@@ -22,7 +22,11 @@ export function ConfirmDialog({ requiredText = '', onClose, ...props }: Props): 
   const prompt = `Type ${requiredText} to confirm`;
   const footer = (
     <FillRow minimumItemWidth={136}>
-      <Button label={props.cancelLabel ?? 'Cancel'} variant="outlined" onPress={() => onClose(false)} />
+      <Button
+        label={props.cancelLabel ?? 'Cancel'}
+        variant="outlined"
+        onPress={() => onClose(false)}
+      />
       <Button
         label={props.confirmLabel}
         variant={props.isDestructive ? 'destructive' : 'primary'}

@@ -30,8 +30,18 @@ export function Dialog({ title, onDismiss, children, keypad, footer }: Props): R
       behavior="padding"
       style={[styles.scrim, { paddingTop: insets.top + SPACING.lg, backgroundColor: colors.scrim }]}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
-      <View role="dialog" aria-modal aria-label={title} style={[styles.sheet, { backgroundColor: colors.surface }]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onDismiss()}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.sheet, { backgroundColor: colors.surface }]}
+      >
         <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
           {title}
         </Text>

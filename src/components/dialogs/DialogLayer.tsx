@@ -6,7 +6,11 @@ const FADE_IN = FadeIn.duration(120);
 
 export function DialogLayer(props: { isTopmost: boolean; children: ReactNode }): ReactElement {
   return (
-    <Animated.View aria-hidden={!props.isTopmost} entering={FADE_IN} style={StyleSheet.absoluteFill}>
+    <Animated.View
+      aria-hidden={!props.isTopmost}
+      entering={FADE_IN}
+      style={StyleSheet.absoluteFill}
+    >
       {props.children}
     </Animated.View>
   );

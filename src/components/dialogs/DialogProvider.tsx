@@ -1,4 +1,11 @@
-import { createContext, type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { DialogLayer } from './DialogLayer';
 

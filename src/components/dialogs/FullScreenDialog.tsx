@@ -16,7 +16,12 @@ export function FullScreenDialog({ title, onDone, footer, children }: Props): Re
   const insets = useSafeAreaInsets();
   useBackButtonPress(onDone);
   return (
-    <View role="dialog" aria-modal aria-label={title} style={{ flex: 1, paddingTop: insets.top, backgroundColor: colors.surface }}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={{ flex: 1, paddingTop: insets.top, backgroundColor: colors.surface }}
+    >
       <Row isSpread style={styles.header}>
         <Text role="heading" variant="heading">
           {title}
@@ -30,4 +35,6 @@ export function FullScreenDialog({ title, onDone, footer, children }: Props): Re
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs } });
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

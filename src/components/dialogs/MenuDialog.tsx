@@ -49,7 +49,11 @@ function MenuRow({ item, onPress }: { item: MenuItem; onPress: () => void }): Re
 
 export function MenuDialog({ title, items, onClose }: Props): ReactElement {
   return (
-    <Dialog title={title} onDismiss={onClose} footer={<Button label="Cancel" variant="outlined" onPress={onClose} />}>
+    <Dialog
+      title={title}
+      onDismiss={onClose}
+      footer={<Button label="Cancel" variant="outlined" onPress={onClose} />}
+    >
       <View>
         {items.map((item, index) => (
           <MenuRow key={index} item={item} onPress={() => onClose(item)} />

@@ -20,7 +20,11 @@ export type Dialogs = {
 function createDialogs(showDialog: ShowDialog): Dialogs {
   function showMessage(title: string, message: string): Promise<void> {
     return showDialog((closeDialog) => (
-      <Dialog title={title} onDismiss={closeDialog} footer={<Button label="OK" onPress={closeDialog} />}>
+      <Dialog
+        title={title}
+        onDismiss={closeDialog}
+        footer={<Button label="OK" onPress={closeDialog} />}
+      >
         <Text role="alert">{message}</Text>
       </Dialog>
     ));
@@ -31,7 +35,11 @@ function createDialogs(showDialog: ShowDialog): Dialogs {
     showMessage,
     showMenu: async (title, items) => {
       const selectedItem = await showDialog<MenuItem>((closeDialog) => (
-        <MenuDialog title={title} items={items.filter((item) => item !== false)} onClose={closeDialog} />
+        <MenuDialog
+          title={title}
+          items={items.filter((item) => item !== false)}
+          onClose={closeDialog}
+        />
       ));
       selectedItem?.onSelect();
     },

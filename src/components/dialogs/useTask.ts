@@ -22,7 +22,10 @@ export function useTask(): Task {
     runTask: async (task, failureMessage) => {
       if (isRunningRef.current) return;
       updateIsRunning(true);
-      await reportFailure(task().finally(() => updateIsRunning(false)), failureMessage);
+      await reportFailure(
+        task().finally(() => updateIsRunning(false)),
+        failureMessage,
+      );
     },
   };
 }

@@ -28,7 +28,11 @@ export function ChoiceField<Value>(props: Props<Value>): ReactElement {
 
   const controlProps = { label, choices, value: field.value, onChange: selectValue };
   return (
-    <FieldFrame label={isLabelHidden ? undefined : label} hint={hint} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      label={isLabelHidden ? undefined : label}
+      hint={hint}
+      errorMessage={fieldState.error?.message}
+    >
       {appearance === 'segments' ? (
         <SegmentedControl {...controlProps} />
       ) : (

@@ -32,7 +32,15 @@ export function CountField({ name, label, minimum = 1, onChange }: Props): React
           onPress={() => inputProps.onChangeText(String(count - 1))}
         />
         <View style={{ width: INPUT_WIDTH * fontScale }}>
-          <InputBox {...inputProps} label={label} variant="bodyStrong" inputMode="numeric" returnKeyType="done" textAlign="center" selectTextOnFocus />
+          <InputBox
+            {...inputProps}
+            label={label}
+            variant="bodyStrong"
+            inputMode="numeric"
+            returnKeyType="done"
+            textAlign="center"
+            selectTextOnFocus
+          />
         </View>
         <IconButton
           icon={Plus}

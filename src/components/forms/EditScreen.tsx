@@ -18,7 +18,9 @@ type Props<Draft, Output> = {
 };
 
 /** A form screen with one button, which saves and goes back. */
-export function EditScreen<Draft extends FieldValues, Output>(props: Props<Draft, Output>): ReactElement {
+export function EditScreen<Draft extends FieldValues, Output>(
+  props: Props<Draft, Output>,
+): ReactElement {
   const { schema, initialDraft, saveLabel = 'Save', confirmSave, onSave, children } = props;
   const navigation = useNavigation();
   const form = useDraftForm(schema, initialDraft);
@@ -30,7 +32,11 @@ export function EditScreen<Draft extends FieldValues, Output>(props: Props<Draft
   }
 
   return (
-    <FormScreen form={form} banner={props.banner} footer={<Button label={saveLabel} onPress={() => form.submitDraft(saveAndGoBack)} />}>
+    <FormScreen
+      form={form}
+      banner={props.banner}
+      footer={<Button label={saveLabel} onPress={() => form.submitDraft(saveAndGoBack)} />}
+    >
       {children}
     </FormScreen>
   );

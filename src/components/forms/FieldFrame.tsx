@@ -14,7 +14,13 @@ type Props = {
 };
 
 /** A field's label, hint and error. It stays above the keyboard while the field is focused. */
-export function FieldFrame({ label, hint, errorMessage, isFocused, children }: Props): ReactElement {
+export function FieldFrame({
+  label,
+  hint,
+  errorMessage,
+  isFocused,
+  children,
+}: Props): ReactElement {
   const frameRef = useRef<View>(null);
   const revealView = useRevealView();
   useAnnouncement(errorMessage);

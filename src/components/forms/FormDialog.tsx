@@ -19,7 +19,9 @@ type Props<Draft extends FieldValues, Output> = {
   children: ReactNode;
 };
 
-export function FormDialog<Draft extends FieldValues, Output>(props: Props<Draft, Output>): ReactElement {
+export function FormDialog<Draft extends FieldValues, Output>(
+  props: Props<Draft, Output>,
+): ReactElement {
   const { title, form, onSave, onClose, children } = props;
   const { confirmAction } = useDialogs();
   const { isDirty } = form.methods.formState;

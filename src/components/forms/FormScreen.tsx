@@ -27,7 +27,9 @@ function UnsavedChangesGuard({ canLeave }: { canLeave: () => boolean }): null {
 }
 
 /** A screen with a form, the length keypad, the save error and the unsaved-changes question. */
-export function FormScreen<Draft extends FieldValues, Output>(props: Props<Draft, Output>): ReactElement {
+export function FormScreen<Draft extends FieldValues, Output>(
+  props: Props<Draft, Output>,
+): ReactElement {
   const { methods, saveErrorMessage, canLeave } = props.form;
   const footer = (
     <>

@@ -45,4 +45,6 @@ export function KeypadKey(props: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ key: { flex: 1, alignItems: 'center', borderRadius: RADIUS.control } });
+const styles = StyleSheet.create({
+  key: { flex: 1, alignItems: 'center', borderRadius: RADIUS.control },
+});

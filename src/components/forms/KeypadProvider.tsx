@@ -13,8 +13,8 @@ import type { UnitSystem } from '../../utils/model/fields';
 import type { LengthInput } from '../../utils/units/parseLength';
 
 export type KeypadHandlers = {
- typeKey: (box: keyof LengthInput, key: string) => void;
- focusNext: (box: keyof LengthInput) => void;
+  typeKey: (box: keyof LengthInput, key: string) => void;
+  focusNext: (box: keyof LengthInput) => void;
 };
 
 /** The length box that the keypad types into. */

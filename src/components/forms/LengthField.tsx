@@ -14,11 +14,19 @@ type Props = LengthBoxOptions & {
 };
 
 export function LengthField({ label, hint, isMinorUnitOnly, ...options }: Props): ReactElement {
-  const { value, errorMessage, activeBox, inputRefs, activateBox, setBoxText } = useLengthBoxes(options);
-  const boxes: LengthBox[] = isMinorUnitOnly ? ['minorUnitText'] : ['majorUnitText', 'minorUnitText'];
+  const { value, errorMessage, activeBox, inputRefs, activateBox, setBoxText } =
+    useLengthBoxes(options);
+  const boxes: LengthBox[] = isMinorUnitOnly
+    ? ['minorUnitText']
+    : ['majorUnitText', 'minorUnitText'];
   const boxLabels = LENGTH_BOX_LABELS[options.unitSystem];
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={errorMessage} isFocused={activeBox !== null}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      errorMessage={errorMessage}
+      isFocused={activeBox !== null}
+    >
       <Row>
         {boxes.map((box) => (
           <Column key={box} isFlexible>

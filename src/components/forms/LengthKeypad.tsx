@@ -27,8 +27,8 @@ export function LengthKeypad(): ReactElement | null {
   const { box, unitSystem, handlersRef } = target;
 
   function typeKey(key: string): void {
- handlersRef.current?.typeKey(box, key);
- }
+    handlersRef.current?.typeKey(box, key);
+  }
 
   function renderKey(key: string): ReactElement {
     const color = FRACTION_GLYPHS.includes(key) ? 'primary' : 'text';
@@ -60,7 +60,12 @@ export function LengthKeypad(): ReactElement | null {
             <View style={styles.backspace}>
               <KeypadKey label="Backspace" icon={Delete} onPress={() => typeKey(BACKSPACE_KEY)} />
             </View>
-            <KeypadKey label="Next" color="primary" variant="bodyStrong" onPress={() => handlersRef.current?.focusNext(box)} />
+            <KeypadKey
+              label="Next"
+              color="primary"
+              variant="bodyStrong"
+              onPress={() => handlersRef.current?.focusNext(box)}
+            />
           </Column>
         </Row>
       </Column>

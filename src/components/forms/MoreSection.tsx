@@ -16,7 +16,12 @@ type Props = {
   children: ReactNode;
 };
 
-export function MoreSection({ summary, fieldNames, isInitiallyOpen = false, children }: Props): ReactElement {
+export function MoreSection({
+  summary,
+  fieldNames,
+  isInitiallyOpen = false,
+  children,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const { errors } = useFormState();
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);

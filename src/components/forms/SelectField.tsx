@@ -16,7 +16,13 @@ type Props = {
 };
 
 /** A choice among the user's own rows, which opens as a menu. */
-export function SelectField({ name, label, choices, fallbackText = '', lastItem }: Props): ReactElement {
+export function SelectField({
+  name,
+  label,
+  choices,
+  fallbackText = '',
+  lastItem,
+}: Props): ReactElement {
   const { field } = useController({ name });
   const { showMenu } = useDialogs();
   const items = choices.map((choice) => ({

@@ -34,9 +34,9 @@ export function useDraftForm<Draft extends FieldValues, Output>(
     saveErrorMessage,
     canLeave: () => isSavingRef.current || isDiscardedRef.current,
     discardDraft: (leaveForm) => {
- isDiscardedRef.current = true;
- leaveForm();
- },
+      isDiscardedRef.current = true;
+      leaveForm();
+    },
     submitDraft: async (saveValues) => {
       if (isSavingRef.current) return;
       isSavingRef.current = true;

@@ -1,4 +1,7 @@
-import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
@@ -35,9 +38,21 @@ export function TabNavigator(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
-      <Tab.Screen name="Projects" component={ProjectListScreen} options={createIconOptions(ClipboardList)} />
-      <Tab.Screen name="Materials" component={MaterialListScreen} options={createIconOptions(Grid3x3)} />
-      <Tab.Screen name="Settings" component={SettingsScreen} options={createIconOptions(Settings)} />
+      <Tab.Screen
+        name="Projects"
+        component={ProjectListScreen}
+        options={createIconOptions(ClipboardList)}
+      />
+      <Tab.Screen
+        name="Materials"
+        component={MaterialListScreen}
+        options={createIconOptions(Grid3x3)}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createIconOptions(Settings)}
+      />
     </Tab.Navigator>
   );
 }

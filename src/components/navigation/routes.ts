@@ -1,5 +1,8 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 export type TabRoutes = { Projects: undefined; Materials: undefined; Settings: undefined };
 
@@ -33,7 +36,10 @@ export type StackRoutes = {
   Restore: undefined;
 };
 
-export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Route>;
+export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Route
+>;
 
 export function useStackNavigation(): NativeStackNavigationProp<StackRoutes> {
   return useNavigation();

@@ -50,7 +50,11 @@ export function Button(props: Props): ReactElement {
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {Icon && !isBusy && <Icon size={isCompact ? 18 : 20} color={colors[foreground]} />}
-      <Text variant={isCompact ? 'captionStrong' : 'bodyStrong'} color={foreground} style={styles.label}>
+      <Text
+        variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+        color={foreground}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -18,7 +18,13 @@ export function Chip({ label, onPress, role = 'button', isSelected }: Props): Re
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <Touchable role={role} aria-label={label} aria-checked={isSelected} onPress={onPress} style={styles.chip}>
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.chip}
+    >
       <View style={[styles.pill, pillColors]}>
         <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'text'} numberOfLines={2}>
           {label}

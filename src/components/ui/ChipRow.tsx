@@ -12,7 +12,11 @@ type Props = {
 
 export function ChipRow({ label, role = 'group', isScrollable, children }: Props): ReactElement {
   const chips = (
-    <View role={role} aria-label={label} style={[styles.chips, isScrollable ? styles.inset : styles.wrap]}>
+    <View
+      role={role}
+      aria-label={label}
+      style={[styles.chips, isScrollable ? styles.inset : styles.wrap]}
+    >
       {children}
     </View>
   );

@@ -14,7 +14,10 @@ export function FillRow({ children, minimumItemWidth }: Props): ReactElement {
   const flexBasis = minimumItemWidth ? minimumItemWidth * fontScale : 'auto';
   return (
     <Row canWrap style={styles.row}>
-      {Children.map(children, (child) => child && <View style={[styles.item, { flexBasis }]}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.item, { flexBasis }]}>{child}</View>,
+      )}
     </Row>
   );
 }

@@ -16,7 +16,12 @@ export function Footer({ children }: { children?: ReactNode }): ReactElement {
 
   if (!children) return <View style={{ paddingBottom }} />;
   return (
-    <View style={[styles.bar, { paddingBottom, backgroundColor: colors.surface, borderColor: colors.border }]}>
+    <View
+      style={[
+        styles.bar,
+        { paddingBottom, backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
+    >
       <View style={styles.content}>{children}</View>
     </View>
   );

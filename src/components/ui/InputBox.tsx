@@ -18,7 +18,16 @@ export type InputBoxProps = Omit<TextInputProps, 'style'> & {
 };
 
 export function InputBox(props: InputBoxProps): ReactElement {
-  const { label, icon: Icon, suffix, variant = 'body', isActive, isInvalid, textAlign, ...inputProps } = props;
+  const {
+    label,
+    icon: Icon,
+    suffix,
+    variant = 'body',
+    isActive,
+    isInvalid,
+    textAlign,
+    ...inputProps
+  } = props;
   const { colors } = useTheme();
   return (
     <View

@@ -31,7 +31,12 @@ export function Notice({ tone, message, action, onDismiss }: Props): ReactElemen
   return (
     <Row style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon size={20} color={colors[foreground]} />
-      <Text role={isAnnounced ? 'alert' : undefined} variant="caption" color={foreground} style={styles.message}>
+      <Text
+        role={isAnnounced ? 'alert' : undefined}
+        variant="caption"
+        color={foreground}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (

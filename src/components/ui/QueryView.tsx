@@ -15,7 +15,11 @@ export function QueryView<Data>({ query, children }: Props<Data>): ReactElement 
   return (
     <Screen>
       {query.hasFailed ? (
-        <EmptyState icon={CircleAlert} title="This could not be loaded" message="Your saved work is unchanged.">
+        <EmptyState
+          icon={CircleAlert}
+          title="This could not be loaded"
+          message="Your saved work is unchanged."
+        >
           <Button label="Try again" onPress={query.reloadData} />
         </EmptyState>
       ) : (

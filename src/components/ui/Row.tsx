@@ -8,7 +8,13 @@ type Props = ViewProps & { gap?: keyof typeof SPACING; canWrap?: boolean; isSpre
 export function Row({ gap = 'sm', canWrap, isSpread, style, ...viewProps }: Props): ReactElement {
   return (
     <View
-      style={[styles.row, { gap: SPACING[gap] }, canWrap && styles.wrap, isSpread && styles.spread, style]}
+      style={[
+        styles.row,
+        { gap: SPACING[gap] },
+        canWrap && styles.wrap,
+        isSpread && styles.spread,
+        style,
+      ]}
       {...viewProps}
     />
   );

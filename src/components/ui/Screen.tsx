@@ -19,17 +19,32 @@ type Props = {
 };
 
 /** Owns a screen's safe areas, scrolling, keyboard avoidance and centered column. */
-export function Screen({ children, isScrollable = true, banner, keypad, footer }: Props): ReactElement {
+export function Screen({
+  children,
+  isScrollable = true,
+  banner,
+  keypad,
+  footer,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const { left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       automaticOffset
       behavior="padding"
-      style={{ flex: 1, paddingLeft: left, paddingRight: right, backgroundColor: colors.background }}
+      style={{
+        flex: 1,
+        paddingLeft: left,
+        paddingRight: right,
+        backgroundColor: colors.background,
+      }}
     >
       {banner}
-      {isScrollable ? <ScrollArea>{children}</ScrollArea> : <View style={styles.content}>{children}</View>}
+      {isScrollable ? (
+        <ScrollArea>{children}</ScrollArea>
+      ) : (
+        <View style={styles.content}>{children}</View>
+      )}
       {keypad}
       <Footer>{footer}</Footer>
     </KeyboardAvoidingView>

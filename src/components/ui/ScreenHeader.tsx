@@ -13,7 +13,12 @@ function HeaderTitle({ title, subtitle }: Props): ReactElement {
   const { width } = useWindowDimensions();
   return (
     <View style={{ maxWidth: width - BUTTON_AREA_WIDTH }}>
-      <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {title}
       </Text>
       {subtitle ? (

@@ -1,4 +1,11 @@
-import { createContext, type ReactElement, type ReactNode, useCallback, useContext, useRef } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useRef,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CENTERED_COLUMN, SPACING } from '../theme/metrics';
 
@@ -25,7 +32,8 @@ export function ScrollArea({ children }: { children: ReactNode }): ReactElement 
       if (viewport.height === 0) return;
       const minimumOffset = top + height + SPACING.md - viewport.height;
       const offset = Math.min(Math.max(viewport.offset, minimumOffset), top - SPACING.md);
-      if (offset !== viewport.offset) scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+      if (offset !== viewport.offset)
+        scrollViewRef.current?.scrollTo({ y: offset, animated: false });
     });
   }, []);
 

@@ -9,7 +9,11 @@ import { Touchable } from './Touchable';
 export function SegmentedControl<Value>(props: ChoiceControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   return (
-    <View role="radiogroup" aria-label={props.label} style={[styles.track, { backgroundColor: colors.track }]}>
+    <View
+      role="radiogroup"
+      aria-label={props.label}
+      style={[styles.track, { backgroundColor: colors.track }]}
+    >
       {props.choices.map(({ value, label }) => {
         const isSelected = value === props.value;
         return (
@@ -19,7 +23,11 @@ export function SegmentedControl<Value>(props: ChoiceControlProps<Value>): React
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => props.onChange(value)}
-            style={[styles.segment, { borderColor: colors.track }, isSelected && { backgroundColor: colors.raised }]}
+            style={[
+              styles.segment,
+              { borderColor: colors.track },
+              isSelected && { backgroundColor: colors.raised },
+            ]}
           >
             <Text variant="captionStrong" color={isSelected ? 'primary' : 'textSecondary'}>
               {label}

@@ -26,5 +26,10 @@ export function SelectBox({ label, valueText, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderWidth: 1, borderRadius: RADIUS.control },
+  box: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
 });

@@ -12,7 +12,12 @@ export function SwitchRow({ label, hint, isOn, onChange }: Props): ReactElement 
   return (
     <Row gap="md">
       {/* The label extends the touch target; screen readers use the switch itself. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!isOn)} style={styles.label}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!isOn)}
+        style={styles.label}
+      >
         <Text>{label}</Text>
         {hint !== undefined && <Text variant="caption">{hint}</Text>}
       </Pressable>

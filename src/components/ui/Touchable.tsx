@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import { TOUCH_TARGET_SIZE } from '../theme/metrics';
 
 type Props = Omit<PressableProps, 'style' | 'onPress'> & {

@@ -51,8 +51,11 @@ export async function shareBackup(
   const path = await prepareExportPath(dependencies);
   try {
     const { manifest } = await createBackup(dependencies, path, onProgress);
-    const outcome = await dependencies.fileSharer.shareFile({ path, mimeType: ZIP_MIME_TYPE }).catch((cause: unknown) => {
- throw new UserFacingError(BACKUP_MESSAGES.noShareTarget, { cause }); });
+    const outcome = await dependencies.fileSharer
+      .shareFile({ path, mimeType: ZIP_MIME_TYPE })
+      .catch((cause: unknown) => {
+        throw new UserFacingError(BACKUP_MESSAGES.noShareTarget, { cause });
+      });
     return { outcome, missingFileCount: manifest.missingPaths.length };
   } catch (error) {
     await deleteTemporaryPath(dependencies, getExportDirectory(dependencies));

@@ -54,7 +54,10 @@ export async function restoreBackup(
       onProgress({ stage: 'writing' });
       return dependencies.database.runTransaction(async (executor) => {
         const dataset = await writeBackupRows(executor, backupDataset, strategy);
-        return { projectCount: dataset.projects.length, duplicateQuoteNos: listDuplicateQuoteNos(dataset.quoteVersions) };
+        return {
+          projectCount: dataset.projects.length,
+          duplicateQuoteNos: listDuplicateQuoteNos(dataset.quoteVersions),
+        };
       });
     });
   } finally {

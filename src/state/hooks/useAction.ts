@@ -7,5 +7,8 @@ export function useAction<Parameters extends unknown[], Result>(
   action: (dependencies: Dependencies, ...parameters: Parameters) => Result,
 ): (...parameters: Parameters) => Result {
   const dependencies = useDependencies();
-  return useCallback((...parameters) => action(dependencies, ...parameters), [action, dependencies]);
+  return useCallback(
+    (...parameters) => action(dependencies, ...parameters),
+    [action, dependencies],
+  );
 }

@@ -5,5 +5,8 @@ import { useDependencies } from './DependenciesContext';
 export function useBackButtonPress(listener: () => void, isEnabled = true): void {
   const { backButton } = useDependencies();
   const handlePress = useEffectEvent(listener);
-  useEffect(() => (isEnabled ? backButton.interceptPresses(() => handlePress()) : undefined), [backButton, isEnabled]);
+  useEffect(
+    () => (isEnabled ? backButton.interceptPresses(() => handlePress()) : undefined),
+    [backButton, isEnabled],
+  );
 }

@@ -14,7 +14,10 @@ export function formatContents(counts: ContentCounts): string {
     [counts.materialCount, 'material'],
     [counts.savedChargeCount, 'saved charge'],
   ];
-  return countedNouns.filter(([count]) => count > 0).map(([count, noun]) => formatCount(count, noun)).join(', ');
+  return countedNouns
+    .filter(([count]) => count > 0)
+    .map(([count, noun]) => formatCount(count, noun))
+    .join(', ');
 }
 
 /** `Jan 7, 2027, 3:05 PM`. The time distinguishes two copies from the same day. */

@@ -19,16 +19,27 @@ function convertArea(areaUm2: number, unitSystem: UnitSystem): DecimalString {
   return divideRounded(areaUm2, getUnitSize(unitSystem), MAX_FRACTION_DIGITS).toFixed();
 }
 
-export function formatAreaInput(areaUm2: number | null, unitSystem: UnitSystem, locale: Locale): string {
+export function formatAreaInput(
+  areaUm2: number | null,
+  unitSystem: UnitSystem,
+  locale: Locale,
+): string {
   return areaUm2 === null ? '' : formatDecimalInput(convertArea(areaUm2, unitSystem), locale);
 }
 
 /** Gives µm². `storedUm2` is returned unchanged while the field still shows it. */
-export function createAreaInput(storedUm2: number | null, unitSystem: UnitSystem, locale: Locale): z.ZodType<number, string> {
+export function createAreaInput(
+  storedUm2: number | null,
+  unitSystem: UnitSystem,
+  locale: Locale,
+): z.ZodType<number, string> {
   return createDecimalInput(RATE_RANGE, locale).transform((area, context) => {
     if (storedUm2 !== null && area === convertArea(storedUm2, unitSystem)) return storedUm2;
     const areaUm2 = new Big(area).times(getUnitSize(unitSystem)).round().toNumber();
     if (areaUm2 > 0 && areaUm2 <= MAX_CUSTOM_AREA_UM2) return areaUm2;
-    return rejectInput(context, `Enter an area up to ${formatArea(MAX_CUSTOM_AREA_UM2, unitSystem, locale)}.`);
+    return rejectInput(
+      context,
+      `Enter an area up to ${formatArea(MAX_CUSTOM_AREA_UM2, unitSystem, locale)}.`,
+    );
   });
 }

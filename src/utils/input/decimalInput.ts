@@ -39,10 +39,14 @@ export function createOptionalDecimalInput(
       return rejectInput(context, `Enter a number of 0 or more, like ${example}.`);
     }
     if (new Big(value).gt(maximum)) {
-      return rejectInput(context, `Enter a number up to ${formatDecimal(String(maximum), locale)}.`);
+      return rejectInput(
+        context,
+        `Enter a number up to ${formatDecimal(String(maximum), locale)}.`,
+      );
     }
     if (!new Big(value).round(fractionDigits).eq(value)) {
-      const message = fractionDigits === 0 ? 'Enter a whole number.' : `Use up to ${fractionDigits} decimals.`;
+      const message =
+        fractionDigits === 0 ? 'Enter a whole number.' : `Use up to ${fractionDigits} decimals.`;
       return rejectInput(context, message);
     }
     return value;
@@ -50,7 +54,10 @@ export function createOptionalDecimalInput(
 }
 
 /** An empty field gives `'0'`. */
-export function createDecimalInput(range: DecimalRange, locale: Locale): z.ZodType<DecimalString, string> {
+export function createDecimalInput(
+  range: DecimalRange,
+  locale: Locale,
+): z.ZodType<DecimalString, string> {
   return createOptionalDecimalInput(range, locale).transform((value) => value ?? '0');
 }
 
@@ -64,7 +71,11 @@ export function createRequiredDecimalInput(
   );
 }
 
-export function createCountInput(minimum: number, maximum: number, locale: Locale): z.ZodType<number, string> {
+export function createCountInput(
+  minimum: number,
+  maximum: number,
+  locale: Locale,
+): z.ZodType<number, string> {
   return createDecimalInput({ maximum, fractionDigits: 0 }, locale)
     .transform(Number)
     .refine((count) => count >= minimum, `Enter at least ${minimum}.`);

@@ -34,13 +34,21 @@ function describeLengthError(error: LengthError, unitSystem: UnitSystem): string
   }
 }
 
-function describeRange({ noun, unitSystem, locale, maximumUm = MAX_PANEL_SIDE_UM }: LengthRule): string {
+function describeRange({
+  noun,
+  unitSystem,
+  locale,
+  maximumUm = MAX_PANEL_SIDE_UM,
+}: LengthRule): string {
   const { resolutionUm } = UNIT_SYSTEMS[unitSystem];
   const largestInputUm = Math.floor(maximumUm / resolutionUm) * resolutionUm;
   return `Enter ${noun} up to ${formatLength(largestInputUm, unitSystem, locale)}.`;
 }
 
-function isUnedited(input: LengthInput, { storedUm = null, unitSystem, locale }: LengthRule): boolean {
+function isUnedited(
+  input: LengthInput,
+  { storedUm = null, unitSystem, locale }: LengthRule,
+): boolean {
   const { majorUnitText, minorUnitText } = formatLengthInput(storedUm, unitSystem, locale);
   return input.majorUnitText === majorUnitText && input.minorUnitText === minorUnitText;
 }
@@ -51,7 +59,8 @@ export function createOptionalLengthInput(rule: LengthRule): z.ZodType<number | 
   return z.custom<LengthInput>().transform((input, context) => {
     if (isUnedited(input, rule)) return storedUm;
     const result = parseLength(input, unitSystem);
-    if ('error' in result) return rejectInput(context, describeLengthError(result.error, unitSystem));
+    if ('error' in result)
+      return rejectInput(context, describeLengthError(result.error, unitSystem));
     if (result.lengthUm > maximumUm) return rejectInput(context, describeRange(rule));
     return result.lengthUm === 0 ? null : result.lengthUm;
   });

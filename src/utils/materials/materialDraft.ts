@@ -1,7 +1,17 @@
 import { z } from 'zod';
 import { formatDecimalInput } from '../format/formatDecimal';
-import { createDecimalInput, createRequiredDecimalInput, MARKUP_RANGE, PERCENT_RANGE, RATE_RANGE } from '../input/decimalInput';
-import { createLengthInput, createOptionalLengthInput, EMPTY_LENGTH_INPUT } from '../input/lengthInput';
+import {
+  createDecimalInput,
+  createRequiredDecimalInput,
+  MARKUP_RANGE,
+  PERCENT_RANGE,
+  RATE_RANGE,
+} from '../input/decimalInput';
+import {
+  createLengthInput,
+  createOptionalLengthInput,
+  EMPTY_LENGTH_INPUT,
+} from '../input/lengthInput';
 import { createFieldParser, rejectInput } from '../input/rejectInput';
 import { createRequiredTextInput } from '../input/textInput';
 import type { UnitSystem } from '../model/fields';
@@ -11,7 +21,11 @@ import { isPackageUnit, type Material } from '../model/material';
 import { formatLengthInput } from '../units/formatLength';
 import type { LengthInput } from '../units/parseLength';
 import { UNIT_SYSTEMS } from '../units/unitSizes';
-import { COMMON_ROLL_LENGTHS_UM, COMMON_WASTE_PERCENT, type MaterialPreset } from './materialPresets';
+import {
+  COMMON_ROLL_LENGTHS_UM,
+  COMMON_WASTE_PERCENT,
+  type MaterialPreset,
+} from './materialPresets';
 
 export type MaterialDetails = Omit<Material, 'id' | 'isArchived' | 'isSample'>;
 
@@ -47,7 +61,13 @@ export function createMaterialDraftSchema(
   storedRollLengthUm?: number | null,
 ): z.ZodType<MaterialDetails, MaterialDraft> {
   const widthRule = { noun: 'a width', unitSystem, locale };
-  const lengthRule = { noun: 'a length', unitSystem, locale, maximumUm: MAX_ROLL_SIZE_UM, storedUm: storedRollLengthUm };
+  const lengthRule = {
+    noun: 'a length',
+    unitSystem,
+    locale,
+    maximumUm: MAX_ROLL_SIZE_UM,
+    storedUm: storedRollLengthUm,
+  };
 
   return z.custom<MaterialDraft>().transform((draft, context) => {
     const parseField = createFieldParser(draft, context);
@@ -56,14 +76,21 @@ export function createMaterialDraftSchema(
       .filter((widthUm) => typeof widthUm === 'number')
       .sort((first, second) => first - second);
     if (draft.unit === 'roll' && rollWidthsUm.length !== 1) {
-      rejectInput(context, 'A mesh priced by the roll has one width. Choose just one.', 'otherWidth');
+      rejectInput(
+        context,
+        'A mesh priced by the roll has one width. Choose just one.',
+        'otherWidth',
+      );
     }
     const isLengthRequired = isPackageUnit(draft.unit) || rollWidthsUm.length > 0;
     return {
       kind: draft.kind,
       unit: draft.unit,
       name: parseField('name', createRequiredTextInput('Enter a name.')),
-      unitCost: parseField('unitCost', createRequiredDecimalInput(RATE_RANGE, locale, 'Enter your price.')),
+      unitCost: parseField(
+        'unitCost',
+        createRequiredDecimalInput(RATE_RANGE, locale, 'Enter your price.'),
+      ),
       wastePercent: parseField('wastePercent', createDecimalInput(PERCENT_RANGE, locale)),
       upchargePercent: parseField('upchargePercent', createDecimalInput(MARKUP_RANGE, locale)),
       rollWidthsUm,

@@ -12,8 +12,13 @@ function findSides(points: Point[], isRotated: boolean): PanelDiagram['sides'] {
   const base = points.filter((point) => point[heightAxis] === 0);
   const top = points.filter((point) => point[heightAxis] !== 0);
   // The height is drawn at the farthest position that both parallel sides reach.
-  const position = Math.min(...[base, top].map((side) => Math.max(...side.map((point) => point[parallelAxis]))));
-  const height = [...base.slice(0, 1), ...top.slice(0, 1)].map((point) => ({ ...point, [parallelAxis]: position }));
+  const position = Math.min(
+    ...[base, top].map((side) => Math.max(...side.map((point) => point[parallelAxis]))),
+  );
+  const height = [...base.slice(0, 1), ...top.slice(0, 1)].map((point) => ({
+    ...point,
+    [parallelAxis]: position,
+  }));
   return { widthUm: base, topWidthUm: top, heightUm: height };
 }
 
@@ -25,7 +30,10 @@ export function buildPanelDiagram(geometry: PanelGeometry, size: number): PanelD
   const height = size * Math.max(heightUm / longestUm, MIN_EXTENT_RATIO);
 
   function projectPoint({ x, y }: Point): Point {
-    return { x: size / 2 + (x / widthUm - 0.5) * width, y: size / 2 - (y / heightUm - 0.5) * height };
+    return {
+      x: size / 2 + (x / widthUm - 0.5) * width,
+      y: size / 2 - (y / heightUm - 0.5) * height,
+    };
   }
 
   const sides = findSides(points, geometry.shape === 'trap' && geometry.isRotated);

@@ -19,7 +19,9 @@ function getSideName({ shape, isRotated }: Panel, dimension: Dimension): SideNam
 export function getBulkChanges(panel: Panel, edit: BulkEdit): PanelChanges | null {
   if ('dimension' in edit) {
     const sideName = getSideName(panel, edit.dimension);
-    return sideName && { [sideName]: edit.lengthUm, perimeterUm: null, dimensionSource: 'measured' };
+    return (
+      sideName && { [sideName]: edit.lengthUm, perimeterUm: null, dimensionSource: 'measured' }
+    );
   }
   return edit.damage ? { ...edit, action: getActionForDamage(edit.damage, panel.action) } : edit;
 }

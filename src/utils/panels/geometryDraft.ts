@@ -14,9 +14,17 @@ export type GeometryDraft = Pick<PanelGeometry, 'shape' | 'alignment' | 'isRotat
   Record<SideName | 'perimeterUm', LengthInput> & { customAreaUm2: string };
 
 /** `initialGeometry` supplies the exact value of each dimension that the user does not edit. */
-export type GeometryContext = { initialGeometry: PanelGeometry; unitSystem: UnitSystem; locale: Locale };
+export type GeometryContext = {
+  initialGeometry: PanelGeometry;
+  unitSystem: UnitSystem;
+  locale: Locale;
+};
 
-export function createGeometryDraft({ initialGeometry, unitSystem, locale }: GeometryContext): GeometryDraft {
+export function createGeometryDraft({
+  initialGeometry,
+  unitSystem,
+  locale,
+}: GeometryContext): GeometryDraft {
   const { shape, alignment, isRotated } = initialGeometry;
   return {
     shape,
@@ -50,7 +58,10 @@ export function parseGeometryDraft(
   };
   for (const { name, label } of listPanelSides(draft)) {
     const noun = shape === 'trap' ? 'a length' : `a ${label.toLowerCase()}`;
-    geometry[name] = parseField(name, createLengthInput({ noun, unitSystem, locale, storedUm: initialGeometry[name] }));
+    geometry[name] = parseField(
+      name,
+      createLengthInput({ noun, unitSystem, locale, storedUm: initialGeometry[name] }),
+    );
   }
   if (shape === 'custom') {
     const areaInput = createAreaInput(initialGeometry.customAreaUm2, unitSystem, locale);
@@ -70,12 +81,23 @@ export function parseGeometryDraft(
 }
 
 /** Null while the draft is incomplete or invalid. */
-export function getDraftGeometry(draft: GeometryDraft, geometryContext: GeometryContext): PanelGeometry | null {
-  const schema = z.custom<GeometryDraft>().transform((value, context) => parseGeometryDraft(value, geometryContext, context));
+export function getDraftGeometry(
+  draft: GeometryDraft,
+  geometryContext: GeometryContext,
+): PanelGeometry | null {
+  const schema = z
+    .custom<GeometryDraft>()
+    .transform((value, context) => parseGeometryDraft(value, geometryContext, context));
   return schema.safeParse(draft).data ?? null;
 }
 
 /** Equal for two panels of the same shape and dimensions. */
-export function getSizeKey({ shape, widthUm, topWidthUm, heightUm, customAreaUm2 }: PanelGeometry): string {
+export function getSizeKey({
+  shape,
+  widthUm,
+  topWidthUm,
+  heightUm,
+  customAreaUm2,
+}: PanelGeometry): string {
   return [shape, widthUm, topWidthUm, heightUm, customAreaUm2].join();
 }

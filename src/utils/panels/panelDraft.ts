@@ -8,7 +8,12 @@ import { MAX_PANEL_COUNT } from '../model/limits';
 import type { Locale } from '../model/locale';
 import type { PanelAttributes, PanelGeometry } from '../model/panel';
 import type { PhotoDraft } from '../photos/photoDraft';
-import { createGeometryDraft, type GeometryDraft, getSizeKey, parseGeometryDraft } from './geometryDraft';
+import {
+  createGeometryDraft,
+  type GeometryDraft,
+  getSizeKey,
+  parseGeometryDraft,
+} from './geometryDraft';
 
 /** What the panel editor starts from, and what it saves. */
 export type PanelEntry = {
@@ -45,13 +50,23 @@ function createLabelInput({ panels }: Job, entry: PanelEntry): z.ZodString {
   return shortTextInput.refine(
     (label) =>
       label === entry.label ||
-      !panels.some((panel) => panel.id !== entry.panelId && panel.label.toUpperCase() === label.toUpperCase()),
+      !panels.some(
+        (panel) => panel.id !== entry.panelId && panel.label.toUpperCase() === label.toUpperCase(),
+      ),
     'Another panel in this project has that label.',
   );
 }
 
-export function createPanelDraftSchema(entry: PanelEntry, job: Job, locale: Locale): z.ZodType<PanelEntry, PanelDraft> {
-  const geometryContext = { initialGeometry: entry.attributes, unitSystem: job.project.units, locale };
+export function createPanelDraftSchema(
+  entry: PanelEntry,
+  job: Job,
+  locale: Locale,
+): z.ZodType<PanelEntry, PanelDraft> {
+  const geometryContext = {
+    initialGeometry: entry.attributes,
+    unitSystem: job.project.units,
+    locale,
+  };
   return z.custom<PanelDraft>().transform((draft, context) => {
     const parseField = createFieldParser(draft, context);
     const geometry = parseGeometryDraft(draft, geometryContext, context);
@@ -73,6 +88,13 @@ export function createPanelDraftSchema(entry: PanelEntry, job: Job, locale: Loca
       laborOverride: parseField('laborOverride', createOptionalDecimalInput(RATE_RANGE, locale)),
       notes: parseField('notes', longTextInput),
     };
-    return { panelId: entry.panelId, sectionId: draft.sectionId, label, count, attributes, photos: draft.photos };
+    return {
+      panelId: entry.panelId,
+      sectionId: draft.sectionId,
+      label,
+      count,
+      attributes,
+      photos: draft.photos,
+    };
   });
 }

@@ -16,7 +16,8 @@ export function createStoredEntry(panel: Panel, projectPhotos: Photo[]): PanelEn
 /** A panel without a size in `sectionId`, or else in the last section. */
 export function createBlankEntry(job: Job, sectionId: string | undefined): PanelEntry {
   const section = job.sections.find(({ id }) => id === sectionId) ?? job.sections.at(-1);
-  const previousPanel = job.panels.findLast((panel) => panel.sectionId === section?.id) ?? job.panels.at(-1);
+  const previousPanel =
+    job.panels.findLast((panel) => panel.sectionId === section?.id) ?? job.panels.at(-1);
   return {
     ...NEW_ENTRY,
     sectionId: section?.id ?? null,
@@ -30,7 +31,17 @@ export function createBlankEntry(job: Job, sectionId: string | undefined): Panel
 
 /** A new panel with the shape, size, damage and materials of `entry`. */
 export function createFollowingEntry({ sectionId, attributes }: PanelEntry): PanelEntry {
-  return { ...NEW_ENTRY, sectionId, attributes: { ...attributes, isStacked: false, perimeterUm: null, laborOverride: null, notes: '' } };
+  return {
+    ...NEW_ENTRY,
+    sectionId,
+    attributes: {
+      ...attributes,
+      isStacked: false,
+      perimeterUm: null,
+      laborOverride: null,
+      notes: '',
+    },
+  };
 }
 
 /** A copy of `entry` in a bay of its own, without the photos. */

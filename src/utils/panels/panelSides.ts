@@ -4,7 +4,10 @@ export type SideName = 'widthUm' | 'topWidthUm' | 'heightUm';
 export type PanelSide = { name: SideName; label: string };
 
 /** The lengths that the user measures for a shape, in entry order. */
-export function listPanelSides({ shape, isRotated }: Pick<PanelGeometry, 'shape' | 'isRotated'>): PanelSide[] {
+export function listPanelSides({
+  shape,
+  isRotated,
+}: Pick<PanelGeometry, 'shape' | 'isRotated'>): PanelSide[] {
   const height: PanelSide = { name: 'heightUm', label: 'Height' };
   switch (shape) {
     case 'rect':

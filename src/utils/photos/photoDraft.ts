@@ -9,4 +9,7 @@ export function createPhotoDraft({ panelId, sortOrder, ...photo }: Photo): Photo
   return { ...photo, isStored: true };
 }
 
-export const photoDetailsSchema = z.object({ caption: shortTextInput, isIncludedInQuote: z.boolean() });
+export const photoDetailsSchema = z.object({
+  caption: shortTextInput,
+  isIncludedInQuote: z.boolean(),
+});

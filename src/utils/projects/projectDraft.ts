@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { createRequiredTextInput, emailInput, longTextInput, shortTextInput } from '../input/textInput';
+import {
+  createRequiredTextInput,
+  emailInput,
+  longTextInput,
+  shortTextInput,
+} from '../input/textInput';
 import type { UnitSystem } from '../model/fields';
 import { type ProjectDetails, projectSchema } from '../model/project';
 
@@ -14,5 +19,13 @@ export const projectDraftSchema = z.object({
 });
 
 export function createEmptyProjectDraft(units: UnitSystem): ProjectDetails {
-  return { customerName: '', siteAddress: '', phone: '', email: '', enclosureType: 'poolCage', units, notes: '' };
+  return {
+    customerName: '',
+    siteAddress: '',
+    phone: '',
+    email: '',
+    enclosureType: 'poolCage',
+    units,
+    notes: '',
+  };
 }

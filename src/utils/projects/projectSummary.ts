@@ -28,7 +28,9 @@ export function filterProjects(
   searchText: string,
   statusFilter: StatusFilter,
 ): ProjectSummary[] {
-  const words = normalizeSearchText(searchText).split(/[\s,]+/).filter(Boolean);
+  const words = normalizeSearchText(searchText)
+    .split(/[\s,]+/)
+    .filter(Boolean);
   return projects.filter(({ status, customerName, siteAddress, quoteNo }) => {
     if (statusFilter !== 'all' && status !== statusFilter) return false;
     if (words.length === 0) return true;

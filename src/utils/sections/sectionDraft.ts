@@ -32,7 +32,10 @@ export function createSectionDraft(section: SectionDetails, locale: Locale): Sec
   };
 }
 
-export function createSectionDraftSchema(section: SectionDetails, locale: Locale): z.ZodType<SectionDetails, SectionDraft> {
+export function createSectionDraftSchema(
+  section: SectionDetails,
+  locale: Locale,
+): z.ZodType<SectionDetails, SectionDraft> {
   function createAngleInput(maximum: number): z.ZodType<number, string> {
     return createDecimalInput({ maximum, fractionDigits: 2 }, locale).transform(Number);
   }
@@ -41,13 +44,22 @@ export function createSectionDraftSchema(section: SectionDetails, locale: Locale
     const parseField = createFieldParser(draft, context);
     const name = parseField('name', sectionNameInput);
     if (draft.kind === 'wall') {
-      const turnDegrees = draft.turnSign && draft.turnSign * parseField('turnAngle', createAngleInput(180));
+      const turnDegrees =
+        draft.turnSign && draft.turnSign * parseField('turnAngle', createAngleInput(180));
       return { ...PLAIN_WALL_PLACEMENT, name, turnDegrees };
     }
     // A template's pitch has more decimals than the field shows.
     const isPitchEdited = draft.pitchAngle !== createSectionDraft(section, locale).pitchAngle;
-    const pitchAngle = isPitchEdited ? parseField('pitchAngle', createAngleInput(90)) : Math.abs(section.pitchDegrees);
+    const pitchAngle = isPitchEdited
+      ? parseField('pitchAngle', createAngleInput(90))
+      : Math.abs(section.pitchDegrees);
     const { kind, parentSectionId } = draft;
-    return { name, kind, parentSectionId, turnDegrees: null, pitchDegrees: draft.pitchSign * pitchAngle };
+    return {
+      name,
+      kind,
+      parentSectionId,
+      turnDegrees: null,
+      pitchDegrees: draft.pitchSign * pitchAngle,
+    };
   });
 }

@@ -23,11 +23,17 @@ export const quoteWordingDraftSchema = z.object({
 });
 
 export type UnitSettings = Pick<Business, 'defaultUnits' | 'currency' | 'cutAllowanceUm'>;
-export type UnitSettingsDraft = Omit<UnitSettings, 'cutAllowanceUm'> & { cutAllowanceUm: LengthInput };
+export type UnitSettingsDraft = Omit<UnitSettings, 'cutAllowanceUm'> & {
+  cutAllowanceUm: LengthInput;
+};
 
 export function createUnitSettingsDraft(business: Business, locale: Locale): UnitSettingsDraft {
   const { defaultUnits, currency, cutAllowanceUm } = business;
-  return { defaultUnits, currency, cutAllowanceUm: formatLengthInput(cutAllowanceUm, defaultUnits, locale) };
+  return {
+    defaultUnits,
+    currency,
+    cutAllowanceUm: formatLengthInput(cutAllowanceUm, defaultUnits, locale),
+  };
 }
 
 export function createUnitSettingsDraftSchema(
@@ -38,7 +44,10 @@ export function createUnitSettingsDraftSchema(
     defaultUnits: unitSystemSchema,
     currency: shortTextInput
       .toUpperCase()
-      .refine((code) => currencySchema.safeParse(code).success, 'Enter a three-letter currency code, like USD.'),
+      .refine(
+        (code) => currencySchema.safeParse(code).success,
+        'Enter a three-letter currency code, like USD.',
+      ),
     cutAllowanceUm: createOptionalLengthInput({
       noun: 'an overlap',
       unitSystem: business.defaultUnits,

@@ -27,7 +27,11 @@ export function getAreaRateUnit(settings: PricingSettings, unitSystem: UnitSyste
   return settings.areaRate === null ? UNIT_SYSTEMS[unitSystem].areaUnit : settings.areaRateUnit;
 }
 
-export function createPricingDraft(settings: PricingSettings, unitSystem: UnitSystem, locale: Locale): PricingDraft {
+export function createPricingDraft(
+  settings: PricingSettings,
+  unitSystem: UnitSystem,
+  locale: Locale,
+): PricingDraft {
   function formatUnlessZero(value: DecimalString): string {
     return isZero(value) ? '' : formatDecimalInput(value, locale);
   }
@@ -50,13 +54,18 @@ export function createPricingDraft(settings: PricingSettings, unitSystem: UnitSy
   };
 }
 
-export function createPricingDraftSchema(currency: string, locale: Locale): z.ZodType<PricingSettings, PricingDraft> {
+export function createPricingDraftSchema(
+  currency: string,
+  locale: Locale,
+): z.ZodType<PricingSettings, PricingDraft> {
   const rateInput = createOptionalDecimalInput(RATE_RANGE, locale);
   return pricingSettingsSchema.extend({
     panelRate: rateInput,
     panelTypeRates: z
       .record(z.string(), rateInput)
-      .transform((rates) => Object.fromEntries(Object.entries(rates).filter(([, rate]) => rate !== null))),
+      .transform((rates) =>
+        Object.fromEntries(Object.entries(rates).filter(([, rate]) => rate !== null)),
+      ),
     areaRate: rateInput,
     hourlyRate: rateInput,
     markupPercent: createDecimalInput(MARKUP_RANGE, locale),

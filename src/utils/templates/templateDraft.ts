@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { createCountInput } from '../input/decimalInput';
-import { createLengthInput, createOptionalLengthInput, EMPTY_LENGTH_INPUT } from '../input/lengthInput';
+import {
+  createLengthInput,
+  createOptionalLengthInput,
+  EMPTY_LENGTH_INPUT,
+} from '../input/lengthInput';
 import { createFieldParser, rejectInput } from '../input/rejectInput';
 import { MAX_PANEL_COUNT, MAX_PERIMETER_UM } from '../model/limits';
 import type { EnclosureType } from '../model/project';
@@ -15,7 +19,10 @@ export type TemplateDraft = Pick<TemplateInput, 'kind' | 'doorCount' | 'wallCoun
   Record<'lengthUm' | 'depthUm' | 'wallHeightUm' | 'riseUm' | 'chairRailUm', LengthInput> &
   Record<'lengthBayCount' | 'depthBayCount', string> & { hasChairRail: boolean };
 
-export function createTemplateDraft(enclosureType: EnclosureType, { unitSystem, locale }: ValidationContext): TemplateDraft {
+export function createTemplateDraft(
+  enclosureType: EnclosureType,
+  { unitSystem, locale }: ValidationContext,
+): TemplateDraft {
   const kind = enclosureType === 'poolCage' ? 'mansard' : 'lanai';
   const defaults = getTemplateDefaults(kind, unitSystem);
   return {
@@ -32,9 +39,16 @@ export function createTemplateDraft(enclosureType: EnclosureType, { unitSystem, 
   };
 }
 
-export function createTemplateDraftSchema(validationContext: ValidationContext): z.ZodType<TemplateInput, TemplateDraft> {
+export function createTemplateDraftSchema(
+  validationContext: ValidationContext,
+): z.ZodType<TemplateInput, TemplateDraft> {
   const { unitSystem, locale } = validationContext;
-  const spanInput = createLengthInput({ noun: 'a length', unitSystem, locale, maximumUm: MAX_PERIMETER_UM });
+  const spanInput = createLengthInput({
+    noun: 'a length',
+    unitSystem,
+    locale,
+    maximumUm: MAX_PERIMETER_UM,
+  });
   const heightRule = { noun: 'a height', unitSystem, locale };
   const bayCountInput = createCountInput(1, MAX_PANEL_COUNT, locale);
 
@@ -52,11 +66,14 @@ export function createTemplateDraftSchema(validationContext: ValidationContext):
         riseUm: hasRise(draft) ? parseField('riseUm', createLengthInput(heightRule)) : 0,
         lengthBayCount: parseField('lengthBayCount', bayCountInput),
         depthBayCount: hasDepth(draft) ? parseField('depthBayCount', bayCountInput) : 1,
-        chairRailUm: draft.hasChairRail ? parseField('chairRailUm', createOptionalLengthInput(heightRule)) : null,
+        chairRailUm: draft.hasChairRail
+          ? parseField('chairRailUm', createOptionalLengthInput(heightRule))
+          : null,
       };
     })
     .transform((input, context) => {
-      for (const { field, message } of validateTemplate(input, validationContext)) rejectInput(context, message, field);
+      for (const { field, message } of validateTemplate(input, validationContext))
+        rejectInput(context, message, field);
       return input;
     });
 }

@@ -1,8 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import type { Dataset } from '../../../../src/utils/backup/Dataset';
-import { captureSavedFile, createPhone, createZip, listTemporaryPaths, readPhoneDataset, readZipDocument } from '../../../support/backups';
+import {
+  captureSavedFile,
+  createPhone,
+  createZip,
+  listTemporaryPaths,
+  readPhoneDataset,
+  readZipDocument,
+} from '../../../support/backups';
 import { buildBusiness, buildPanel, buildProject } from '../../../support/builders';
-import { buildDataset, buildFullDataset, buildQuoteVersion } from '../../../support/datasetBuilders';
+import {
+  buildDataset,
+  buildFullDataset,
+  buildQuoteVersion,
+} from '../../../support/datasetBuilders';
 import { openBackupFile } from '../../../support/openBackupFile';
 import { renderApp } from '../../../support/renderApp';
 import { goBack, pressButton, selectChoice } from '../../../support/userActions';
@@ -37,7 +48,9 @@ test('the summary shows the counts of the backup', async () => {
   await renderSummary();
 
   expect(
-    screen.getByText('1 project, 2 panels, 3 photos, 1 quote version, 1 signature, 2 materials, 1 saved charge'),
+    screen.getByText(
+      '1 project, 2 panels, 3 photos, 1 quote version, 1 signature, 2 materials, 1 saved charge',
+    ),
   ).toBeOnTheScreen();
 });
 
@@ -92,7 +105,9 @@ test('replacing after backing up first leaves the old data in that backup', asyn
   await pressButton('Replace everything');
   await pressButton('Replace');
 
-  expect(readZipDocument(await savedBytes).tables.projects).toMatchObject([{ customerName: 'Okafor' }]);
+  expect(readZipDocument(await savedBytes).tables.projects).toMatchObject([
+    { customerName: 'Okafor' },
+  ]);
   expect((await readPhoneDataset(phone)).projects).toMatchObject([{ customerName: 'Alvarez' }]);
 });
 

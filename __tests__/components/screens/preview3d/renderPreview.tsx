@@ -41,8 +41,13 @@ function listDrawnPanels(mesh: Mesh) {
   const { color, position } = mesh.geometry.attributes as Record<string, BufferAttribute>;
   return Array.from({ length: position.count / RECTANGLE_VERTEX_COUNT }, (_, panelIndex) => {
     const startIndex = panelIndex * RECTANGLE_VERTEX_COUNT;
-    const coordinates = position.array.slice(startIndex * 3, (startIndex + RECTANGLE_VERTEX_COUNT) * 3);
-    const { x, y } = mesh.localToWorld(new Box3().setFromArray(coordinates).getCenter(new Vector3()));
+    const coordinates = position.array.slice(
+      startIndex * 3,
+      (startIndex + RECTANGLE_VERTEX_COUNT) * 3,
+    );
+    const { x, y } = mesh.localToWorld(
+      new Box3().setFromArray(coordinates).getCenter(new Vector3()),
+    );
     return {
       color: getColorName(new Color().fromBufferAttribute(color, startIndex)),
       center: { x: CANVAS_SIZE.width / 2 + x, y: CANVAS_SIZE.height / 2 - y },
@@ -53,7 +58,12 @@ function listDrawnPanels(mesh: Mesh) {
 /** Mounts the canvas's current children in fiber's test renderer and lists the visible panels. */
 export async function readScene() {
   const { children, onCreated } = screen.UNSAFE_getByType(TestCanvas).props as CanvasProps;
-  const renderer = await create(children, { ...CANVAS_SETTINGS, ...CANVAS_SIZE, frameloop: 'never', onCreated });
+  const renderer = await create(children, {
+    ...CANVAS_SETTINGS,
+    ...CANVAS_SIZE,
+    frameloop: 'never',
+    onCreated,
+  });
   const scene = renderer.scene.instance as RootState['scene'];
   scene.updateMatrixWorld();
 

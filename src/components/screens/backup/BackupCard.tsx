@@ -13,7 +13,9 @@ import { ListRow } from '../../ui/ListRow';
 import { useBackupExport } from './useBackupExport';
 
 function formatLastBackup(lastBackupAt: string | null): string {
-  return lastBackupAt ? `Last backup: ${formatDate(new Date(lastBackupAt))}` : 'No backup saved yet';
+  return lastBackupAt
+    ? `Last backup: ${formatDate(new Date(lastBackupAt))}`
+    : 'No backup saved yet';
 }
 
 export function BackupCard(): ReactElement {
@@ -33,7 +35,11 @@ export function BackupCard(): ReactElement {
         <Button label="Share backup" icon={Share} variant="tonal" onPress={startShare} />
       </FillRow>
       <Divider />
-      <ListRow title="Restore from a backup" icon={ArchiveRestore} onPress={() => navigation.navigate('Restore')} />
+      <ListRow
+        title="Restore from a backup"
+        icon={ArchiveRestore}
+        onPress={() => navigation.navigate('Restore')}
+      />
     </Card>
   );
 }

@@ -1,5 +1,9 @@
 import { type ReactElement, type Ref, useImperativeHandle, useState } from 'react';
-import type { BackupProgress, BackupStage, ProgressListener } from '../../../utils/backup/BackupProgress';
+import type {
+  BackupProgress,
+  BackupStage,
+  ProgressListener,
+} from '../../../utils/backup/BackupProgress';
 import { Dialog } from '../../dialogs/Dialog';
 import { Progress } from '../../ui/Progress';
 import { Text } from '../../ui/Text';

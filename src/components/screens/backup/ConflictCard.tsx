@@ -17,15 +17,28 @@ import { Touchable } from '../../ui/Touchable';
 
 const SIDE_LABELS: Record<MergeSide, string> = { local: 'This phone', backup: 'Backup' };
 
-type Props = { conflict: ProjectConflict; chosenSide: MergeSide; onChoose: (side: MergeSide) => void };
+type Props = {
+  conflict: ProjectConflict;
+  chosenSide: MergeSide;
+  onChoose: (side: MergeSide) => void;
+};
 
-function SideOption({ side, conflict, chosenSide, onChoose }: Props & { side: MergeSide }): ReactElement {
+function SideOption({
+  side,
+  conflict,
+  chosenSide,
+  onChoose,
+}: Props & { side: MergeSide }): ReactElement {
   const { colors } = useTheme();
   const { updatedAt, panelCount, photoCount } = conflict[side];
   const isChosen = side === chosenSide;
-  const isNewer = side === conflict.newerSide && conflict.local.updatedAt !== conflict.backup.updatedAt;
+  const isNewer =
+    side === conflict.newerSide && conflict.local.updatedAt !== conflict.backup.updatedAt;
   const editText = `Edited ${formatTimestamp(updatedAt)}`;
-  const countText = joinDetails([formatCount(panelCount, 'panel'), formatCount(photoCount, 'photo')]);
+  const countText = joinDetails([
+    formatCount(panelCount, 'panel'),
+    formatCount(photoCount, 'photo'),
+  ]);
   const Icon = isChosen ? CircleCheck : Circle;
   const optionColors = isChosen
     ? { borderColor: colors.primary, backgroundColor: colors.primaryContainer }

@@ -10,19 +10,28 @@ export function MergeDetails({ summary }: { summary: BackupSummary }): ReactElem
   if (mergeRefusal) {
     return <Notice tone="error" message={`${mergeRefusal} You can choose Replace instead.`} />;
   }
-  const addedProjects = newProjectCount > 0 ? `${formatCount(newProjectCount, 'project')} and ` : '';
+  const addedProjects =
+    newProjectCount > 0 ? `${formatCount(newProjectCount, 'project')} and ` : '';
   return (
     <>
-      <Text>Keeps what is on this phone, and adds {addedProjects}any quotes or materials it does not have.</Text>
+      <Text>
+        Keeps what is on this phone, and adds {addedProjects}any quotes or materials it does not
+        have.
+      </Text>
       {newCurrency && (
-        <Notice tone="warning" message={`This phone’s currency will change to ${newCurrency} to match the backup.`} />
+        <Notice
+          tone="warning"
+          message={`This phone’s currency will change to ${newCurrency} to match the backup.`}
+        />
       )}
       {conflicts.length > 0 && (
         <Column>
           <Text role="heading" variant="bodyStrong">
             {formatCount(conflicts.length, 'project differs', 'projects differ')}
           </Text>
-          <Text variant="caption">Choose the copy to keep. Saved quotes and signatures are kept from both.</Text>
+          <Text variant="caption">
+            Choose the copy to keep. Saved quotes and signatures are kept from both.
+          </Text>
         </Column>
       )}
     </>

@@ -16,18 +16,31 @@ export function formatReplaceWarning({ localCounts }: BackupSummary): string {
 
 export function ReplaceDetails({ summary }: { summary: BackupSummary }): ReactElement {
   const { localOnlyCustomerNames, conflicts } = summary;
-  const newerCustomerNames = conflicts.filter(({ newerSide }) => newerSide === 'local').map(({ local }) => local.customerName);
+  const newerCustomerNames = conflicts
+    .filter(({ newerSide }) => newerSide === 'local')
+    .map(({ local }) => local.customerName);
   const { startSave } = useBackupExport();
   return (
     <>
       <Text>{formatReplaceWarning(summary)}</Text>
       {localOnlyCustomerNames.length > 0 && (
-        <Notice tone="warning" message={`You will lose projects that are not in the backup: ${formatList(localOnlyCustomerNames)}.`} />
+        <Notice
+          tone="warning"
+          message={`You will lose projects that are not in the backup: ${formatList(localOnlyCustomerNames)}.`}
+        />
       )}
       {newerCustomerNames.length > 0 && (
-        <Notice tone="warning" message={`You will lose newer changes to ${formatList(newerCustomerNames)}.`} />
+        <Notice
+          tone="warning"
+          message={`You will lose newer changes to ${formatList(newerCustomerNames)}.`}
+        />
       )}
-      <Button label="Back up this phone first" icon={Download} variant="outlined" onPress={startSave} />
+      <Button
+        label="Back up this phone first"
+        icon={Download}
+        variant="outlined"
+        onPress={startSave}
+      />
     </>
   );
 }

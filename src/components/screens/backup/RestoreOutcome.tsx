@@ -12,8 +12,19 @@ export function RestoreOutcome({ result }: { result: RestoreResult }): ReactElem
   const { projectCount, duplicateQuoteNos } = result;
   const navigation = useStackNavigation();
   return (
-    <Screen footer={<Button label="View projects" onPress={() => navigation.popTo('Tabs', { screen: 'Projects' })} />}>
-      <EmptyState icon={CircleCheck} title="Backup restored" message={`This phone now has ${formatCount(projectCount, 'project')}.`} />
+    <Screen
+      footer={
+        <Button
+          label="View projects"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Projects' })}
+        />
+      }
+    >
+      <EmptyState
+        icon={CircleCheck}
+        title="Backup restored"
+        message={`This phone now has ${formatCount(projectCount, 'project')}.`}
+      />
       {duplicateQuoteNos.length > 0 && (
         <Notice
           tone="warning"

@@ -1,7 +1,15 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { type ReactElement, useEffect, useState } from 'react';
-import { discardBackup, inspectBackup, type InspectedBackup } from '../../../state/backup/inspectBackup';
-import { restoreBackup, type RestoreResult, type RestoreStrategy } from '../../../state/backup/restoreBackup';
+import {
+  discardBackup,
+  inspectBackup,
+  type InspectedBackup,
+} from '../../../state/backup/inspectBackup';
+import {
+  restoreBackup,
+  type RestoreResult,
+  type RestoreStrategy,
+} from '../../../state/backup/restoreBackup';
 import { useAction } from '../../../state/hooks/useAction';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -49,7 +57,10 @@ export function RestoreScreen(): ReactElement {
     setBackup(inspectedBackup);
   }
 
-  async function startRestore(inspectedBackup: InspectedBackup, strategy: RestoreStrategy): Promise<void> {
+  async function startRestore(
+    inspectedBackup: InspectedBackup,
+    strategy: RestoreStrategy,
+  ): Promise<void> {
     const restoreResult = await runTask({
       ...FAILURE_TEXTS,
       progressTitle: 'Restoring backup',
@@ -63,7 +74,12 @@ export function RestoreScreen(): ReactElement {
     <>
       <ScreenHeader title="Restore" />
       {!backup && !result && <FilePrompt onChooseFile={chooseFile} />}
-      {backup && <RestoreSummary summary={backup.summary} onRestore={(strategy) => startRestore(backup, strategy)} />}
+      {backup && (
+        <RestoreSummary
+          summary={backup.summary}
+          onRestore={(strategy) => startRestore(backup, strategy)}
+        />
+      )}
       {result && <RestoreOutcome result={result} />}
     </>
   );

@@ -37,7 +37,11 @@ export function RestoreSummary({ summary, onRestore }: Props): ReactElement {
 
   const footer =
     mode === 'merge' ? (
-      <Button label="Merge backup" isDisabled={!canMerge} onPress={() => onRestore({ mode, choices })} />
+      <Button
+        label="Merge backup"
+        isDisabled={!canMerge}
+        onPress={() => onRestore({ mode, choices })}
+      />
     ) : (
       <Button label="Replace everything" variant="destructive" onPress={confirmReplace} />
     );
@@ -48,8 +52,17 @@ export function RestoreSummary({ summary, onRestore }: Props): ReactElement {
         ListHeaderComponent={
           <Column gap="md" style={{ paddingBottom: SPACING.md }}>
             <BackupContents summary={summary} />
-            <SegmentedControl label="How to restore" choices={MODE_CHOICES} value={mode} onChange={setMode} />
-            {mode === 'merge' ? <MergeDetails summary={summary} /> : <ReplaceDetails summary={summary} />}
+            <SegmentedControl
+              label="How to restore"
+              choices={MODE_CHOICES}
+              value={mode}
+              onChange={setMode}
+            />
+            {mode === 'merge' ? (
+              <MergeDetails summary={summary} />
+            ) : (
+              <ReplaceDetails summary={summary} />
+            )}
           </Column>
         }
         data={mode === 'merge' && canMerge ? summary.conflicts : []}

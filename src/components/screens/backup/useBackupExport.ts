@@ -8,7 +8,8 @@ import { useBackupTask } from './useBackupTask';
 const EXPORT_TEXTS = {
   progressTitle: 'Creating backup',
   failureTitle: 'No backup was made',
-  fallbackMessage: 'Check that the phone and the place you picked have free storage, then try again.',
+  fallbackMessage:
+    'Check that the phone and the place you picked have free storage, then try again.',
 };
 
 type BackupExport = { startSave: () => Promise<void>; startShare: () => Promise<void> };

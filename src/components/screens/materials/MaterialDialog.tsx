@@ -3,7 +3,11 @@ import { createMaterial } from '../../../state/actions/materials/createMaterial'
 import { updateMaterial } from '../../../state/actions/materials/updateMaterial';
 import { useAction } from '../../../state/hooks/useAction';
 import { useLocale } from '../../../state/hooks/useServices';
-import { createMaterialDraft, createMaterialDraftSchema, type MaterialDetails } from '../../../utils/materials/materialDraft';
+import {
+  createMaterialDraft,
+  createMaterialDraftSchema,
+  type MaterialDetails,
+} from '../../../utils/materials/materialDraft';
 import type { MaterialPreset } from '../../../utils/materials/materialPresets';
 import type { UnitSystem } from '../../../utils/model/fields';
 import type { Material } from '../../../utils/model/material';
@@ -40,7 +44,12 @@ function MaterialDialog({ source, unitSystem, currency, onClose }: Props): React
   }
 
   return (
-    <FormDialog title={`${source.id ? 'Edit' : 'New'} ${source.kind}`} form={form} onSave={saveMaterial} onClose={onClose}>
+    <FormDialog
+      title={`${source.id ? 'Edit' : 'New'} ${source.kind}`}
+      form={form}
+      onSave={saveMaterial}
+      onClose={onClose}
+    >
       <MaterialFields unitSystem={unitSystem} currency={currency} />
     </FormDialog>
   );
@@ -54,6 +63,11 @@ export function useMaterialDialog(
   const { showDialog } = useDialogs();
   return (source) =>
     showDialog<string>((closeDialog) => (
-      <MaterialDialog source={source} unitSystem={unitSystem} currency={currency} onClose={closeDialog} />
+      <MaterialDialog
+        source={source}
+        unitSystem={unitSystem}
+        currency={currency}
+        onClose={closeDialog}
+      />
     ));
 }

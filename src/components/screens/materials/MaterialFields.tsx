@@ -29,7 +29,12 @@ export function MaterialFields({ unitSystem, currency }: Props): ReactElement {
         onChange={() => setValue('unitCost', '')}
       />
       <FillRow minimumItemWidth={130}>
-        <DecimalField name="unitCost" label={`Price per ${UNIT_LABELS[unit]}`} suffix={currency} nextFieldName="wastePercent" />
+        <DecimalField
+          name="unitCost"
+          label={`Price per ${UNIT_LABELS[unit]}`}
+          suffix={currency}
+          nextFieldName="wastePercent"
+        />
         <DecimalField name="wastePercent" label="Waste" suffix="%" />
       </FillRow>
       {kind === 'spline' ? (
@@ -37,7 +42,13 @@ export function MaterialFields({ unitSystem, currency }: Props): ReactElement {
       ) : (
         <>
           <RollWidthsField unitSystem={unitSystem} isSingleWidth={unit === 'roll'} />
-          <LengthField name="otherWidth" label="Other width" unitSystem={unitSystem} nextFieldName="rollLength" isMinorUnitOnly />
+          <LengthField
+            name="otherWidth"
+            label="Other width"
+            unitSystem={unitSystem}
+            nextFieldName="rollLength"
+            isMinorUnitOnly
+          />
           <LengthField name="rollLength" label="Roll length" unitSystem={unitSystem} />
           <MoreSection summary="upcharge" fieldNames={['upchargePercent']}>
             <DecimalField

@@ -56,7 +56,11 @@ function MaterialList({ business, materials }: MaterialCatalog): ReactElement {
       <Card title="Start from a common one">
         <ChipRow label="Common materials">
           {presets.map((preset) => (
-            <Chip key={preset.name} label={preset.name} onPress={() => openMaterialDialog(preset)} />
+            <Chip
+              key={preset.name}
+              label={preset.name}
+              onPress={() => openMaterialDialog(preset)}
+            />
           ))}
         </ChipRow>
       </Card>
@@ -64,8 +68,16 @@ function MaterialList({ business, materials }: MaterialCatalog): ReactElement {
   );
   const footer = (
     <FillRow minimumItemWidth={130}>
-      <Button label="Add mesh" icon={Plus} onPress={() => openMaterialDialog({ kind: 'mesh', name: '' })} />
-      <Button label="Add spline" icon={Plus} onPress={() => openMaterialDialog({ kind: 'spline', name: '' })} />
+      <Button
+        label="Add mesh"
+        icon={Plus}
+        onPress={() => openMaterialDialog({ kind: 'mesh', name: '' })}
+      />
+      <Button
+        label="Add spline"
+        icon={Plus}
+        onPress={() => openMaterialDialog({ kind: 'spline', name: '' })}
+      />
     </FillRow>
   );
   return (
@@ -90,5 +102,7 @@ function MaterialList({ business, materials }: MaterialCatalog): ReactElement {
 }
 
 export function MaterialListScreen(): ReactElement {
-  return <QueryView query={useMaterialCatalog()}>{(catalog) => <MaterialList {...catalog} />}</QueryView>;
+  return (
+    <QueryView query={useMaterialCatalog()}>{(catalog) => <MaterialList {...catalog} />}</QueryView>
+  );
 }

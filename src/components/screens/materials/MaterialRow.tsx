@@ -32,7 +32,10 @@ export function MaterialRow({ material, business }: Props): ReactElement {
   return (
     <Card>
       <Row>
-        <Touchable onPress={() => openMaterialDialog(material)} style={{ flex: 1, gap: SPACING.xs }}>
+        <Touchable
+          onPress={() => openMaterialDialog(material)}
+          style={{ flex: 1, gap: SPACING.xs }}
+        >
           <Text variant="bodyStrong">{name}</Text>
           <Text>{`${price} per ${UNIT_LABELS[material.unit]}`}</Text>
           <Text variant="caption">

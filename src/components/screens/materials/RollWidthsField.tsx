@@ -17,7 +17,9 @@ export function RollWidthsField({ unitSystem, isSingleWidth }: Props): ReactElem
   const { field } = useController<MaterialDraft, 'rollWidthsUm'>({ name: 'rollWidthsUm' });
   const selectedWidthsUm = field.value;
   const [offeredWidthsUm] = useState(() =>
-    [...new Set([...COMMON_ROLL_WIDTHS_UM[unitSystem], ...selectedWidthsUm])].sort((first, second) => first - second),
+    [...new Set([...COMMON_ROLL_WIDTHS_UM[unitSystem], ...selectedWidthsUm])].sort(
+      (first, second) => first - second,
+    ),
   );
   const label = isSingleWidth ? 'Roll width' : 'Roll widths you stock';
 

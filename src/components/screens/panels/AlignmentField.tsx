@@ -11,8 +11,16 @@ import { Row } from '../../ui/Row';
 import { Touchable } from '../../ui/Touchable';
 import { ShapeDiagram } from './ShapeDiagram';
 
-const UPRIGHT_LABELS: Record<Alignment, string> = { left: 'Left', center: 'Center', right: 'Right' };
-const ROTATED_LABELS: Record<Alignment, string> = { left: 'Level bottom', center: 'Center', right: 'Level top' };
+const UPRIGHT_LABELS: Record<Alignment, string> = {
+  left: 'Left',
+  center: 'Center',
+  right: 'Right',
+};
+const ROTATED_LABELS: Record<Alignment, string> = {
+  left: 'Level bottom',
+  center: 'Center',
+  right: 'Level top',
+};
 
 type Props = { shape: 'tri' | 'trap'; isRotated: boolean };
 

@@ -25,7 +25,10 @@ export function MaterialField({ job, kind }: { job: Job; kind: MaterialKind }): 
     <SelectField
       name={name}
       label={MATERIAL_KIND_LABELS[kind]}
-      choices={[...listRowChoices(listSelectableMaterials(job, kind)), { value: null, label: 'None' }]}
+      choices={[
+        ...listRowChoices(listSelectableMaterials(job, kind)),
+        { value: null, label: 'None' },
+      ]}
       fallbackText={job.materials.find(({ id }) => id === materialId)?.name}
       lastItem={{ label: `Add a new ${kind}`, icon: Plus, onSelect: addMaterial }}
     />

@@ -17,7 +17,9 @@ type EditorState = { formKey: number; entry: PanelEntry; savedPanels: Panel[] };
 function PanelEditor({ job, photos, route, navigation }: Props): ReactElement {
   const [state, setState] = useState<EditorState>(() => {
     const panel = job.panels.find(({ id }) => id === route.params.panelId);
-    const entry = panel ? createStoredEntry(panel, photos) : createBlankEntry(job, route.params.sectionId);
+    const entry = panel
+      ? createStoredEntry(panel, photos)
+      : createBlankEntry(job, route.params.sectionId);
     return { formKey: 0, entry, savedPanels: [] };
   });
   return (
@@ -27,12 +29,18 @@ function PanelEditor({ job, photos, route, navigation }: Props): ReactElement {
       projectPhotos={photos}
       entry={state.entry}
       savedPanels={state.savedPanels}
-      onOpenEntry={(entry, savedPanels) => setState({ formKey: state.formKey + 1, entry, savedPanels })}
+      onOpenEntry={(entry, savedPanels) =>
+        setState({ formKey: state.formKey + 1, entry, savedPanels })
+      }
       onClose={() => navigation.goBack()}
     />
   );
 }
 
 export function PanelEditorScreen(props: ScreenProps<'PanelEditor'>): ReactElement {
-  return <QueryView query={useJobWithPhotos(props.route.params.projectId)}>{(data) => <PanelEditor {...props} {...data} />}</QueryView>;
+  return (
+    <QueryView query={useJobWithPhotos(props.route.params.projectId)}>
+      {(data) => <PanelEditor {...props} {...data} />}
+    </QueryView>
+  );
 }

@@ -1,7 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { PhotoImport } from '../../../state/hooks/usePhotoImport';
-import { DAMAGE_LABELS, PANEL_ACTION_LABELS, PANEL_SHAPE_LABELS, PANEL_TYPE_LABELS } from '../../../utils/format/labels';
+import {
+  DAMAGE_LABELS,
+  PANEL_ACTION_LABELS,
+  PANEL_SHAPE_LABELS,
+  PANEL_TYPE_LABELS,
+} from '../../../utils/format/labels';
 import type { Job } from '../../../utils/model/job';
 import type { PanelDraft, PanelEntry } from '../../../utils/panels/panelDraft';
 import { listPanelSides } from '../../../utils/panels/panelSides';
@@ -49,9 +54,18 @@ export function PanelFields({ job, entry, generatedLabel, photoImport }: Props):
           label="Damage"
           appearance="scrollingChips"
           choices={listChoices(DAMAGE_LABELS)}
-          onChange={(damage) => setValue('action', getActionForDamage(damage, getValues('action')), { shouldDirty: true })}
+          onChange={(damage) =>
+            setValue('action', getActionForDamage(damage, getValues('action')), {
+              shouldDirty: true,
+            })
+          }
         />
-        <ChoiceField name="action" label="Action" isLabelHidden choices={listChoices(PANEL_ACTION_LABELS)} />
+        <ChoiceField
+          name="action"
+          label="Action"
+          isLabelHidden
+          choices={listChoices(PANEL_ACTION_LABELS)}
+        />
       </Column>
       <ChoiceField name="panelType" label="Panel type" choices={listChoices(PANEL_TYPE_LABELS)} />
       {isNew && <CountField name="count" label="Panels like this" />}
@@ -65,16 +79,33 @@ export function PanelFields({ job, entry, generatedLabel, photoImport }: Props):
         fieldNames={['label', 'laborOverride', 'notes']}
         isInitiallyOpen={entry.attributes.notes !== '' || entry.attributes.laborOverride !== null}
       >
-        <TextField name="label" label="Label" placeholder={generatedLabel} autoCapitalize="characters" autoCorrect={false} />
-        {job.sections.length > 1 && <SelectField name="sectionId" label="Section" choices={listRowChoices(job.sections)} />}
-        <SwitchField name="isStacked" label="Above the previous panel" hint="In the same bay, as over a chair rail" />
+        <TextField
+          name="label"
+          label="Label"
+          placeholder={generatedLabel}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        {job.sections.length > 1 && (
+          <SelectField name="sectionId" label="Section" choices={listRowChoices(job.sections)} />
+        )}
+        <SwitchField
+          name="isStacked"
+          label="Above the previous panel"
+          hint="In the same bay, as over a chair rail"
+        />
         <DecimalField
           name="laborOverride"
           label="Labor for this panel"
           suffix={job.business.currency}
           hint="Replaces your per-panel rate. Leave it empty to use the rate; 0 is free."
         />
-        <TextField name="notes" label="Notes" hint="For you and your crew. Not printed on the quote." multiline />
+        <TextField
+          name="notes"
+          label="Notes"
+          hint="For you and your crew. Not printed on the quote."
+          multiline
+        />
       </MoreSection>
     </>
   );

@@ -8,8 +8,16 @@ import type { Job } from '../../../utils/model/job';
 import type { Panel } from '../../../utils/model/panel';
 import type { Photo } from '../../../utils/model/photo';
 import { createLabelGenerator } from '../../../utils/panels/createLabelGenerator';
-import { createPanelDraft, createPanelDraftSchema, type PanelEntry } from '../../../utils/panels/panelDraft';
-import { createDuplicateEntry, createFollowingEntry, createStoredEntry } from '../../../utils/panels/panelEntries';
+import {
+  createPanelDraft,
+  createPanelDraftSchema,
+  type PanelEntry,
+} from '../../../utils/panels/panelDraft';
+import {
+  createDuplicateEntry,
+  createFollowingEntry,
+  createStoredEntry,
+} from '../../../utils/panels/panelEntries';
 import { FIRST_SECTION_NAME } from '../../../utils/sections/sectionNames';
 import { FormScreen } from '../../forms/FormScreen';
 import { useDraftForm } from '../../forms/useDraftForm';
@@ -31,22 +39,42 @@ type Props = {
   onClose: () => void;
 };
 
-export function PanelForm({ job, projectPhotos, entry, savedPanels, onOpenEntry, onClose }: Props): ReactElement {
+export function PanelForm({
+  job,
+  projectPhotos,
+  entry,
+  savedPanels,
+  onOpenEntry,
+  onClose,
+}: Props): ReactElement {
   const projectId = job.project.id;
   const { panelId } = entry;
   const locale = useLocale();
   const runSavePanel = useAction(savePanel);
-  const form = useDraftForm(createPanelDraftSchema(entry, job, locale), createPanelDraft(entry, job, locale));
+  const form = useDraftForm(
+    createPanelDraftSchema(entry, job, locale),
+    createPanelDraft(entry, job, locale),
+  );
   const { getValues, setValue, formState } = form.methods;
   const { isDirty } = formState;
-  const photoImport = usePhotoImport((photo) => setValue('photos', [...getValues('photos'), photo], { shouldDirty: true }));
+  const photoImport = usePhotoImport((photo) =>
+    setValue('photos', [...getValues('photos'), photo], { shouldDirty: true }),
+  );
 
   const section = job.sections.find(({ id }) => id === entry.sectionId);
-  const generatedLabel = createLabelGenerator(section ?? { id: '', name: FIRST_SECTION_NAME }, job.panels)();
-  const savedMessage = savedPanels.length > 0 ? `Saved ${formatList(savedPanels.map(({ label }) => label))}` : undefined;
+  const generatedLabel = createLabelGenerator(
+    section ?? { id: '', name: FIRST_SECTION_NAME },
+    job.panels,
+  )();
+  const savedMessage =
+    savedPanels.length > 0
+      ? `Saved ${formatList(savedPanels.map(({ label }) => label))}`
+      : undefined;
   useAnnouncement(savedMessage);
 
-  async function submitPanel(onSaved: (editedEntry: PanelEntry, panels: Panel[]) => Promise<void> | void): Promise<void> {
+  async function submitPanel(
+    onSaved: (editedEntry: PanelEntry, panels: Panel[]) => Promise<void> | void,
+  ): Promise<void> {
     await photoImport.waitForImports();
     await form.submitDraft(async (editedEntry) => {
       const hasChanges = panelId === null || isDirty || photoImport.pendingCount > 0;
@@ -64,7 +92,11 @@ export function PanelForm({ job, projectPhotos, entry, savedPanels, onOpenEntry,
       <Button
         label="Save and add next"
         variant="tonal"
-        onPress={() => submitPanel((editedEntry, panels) => onOpenEntry(createFollowingEntry(editedEntry), panels))}
+        onPress={() =>
+          submitPanel((editedEntry, panels) =>
+            onOpenEntry(createFollowingEntry(editedEntry), panels),
+          )
+        }
       />
       <Button label="Save" onPress={() => submitPanel(onClose)} />
     </FillRow>
@@ -75,18 +107,32 @@ export function PanelForm({ job, projectPhotos, entry, savedPanels, onOpenEntry,
         title={panelId ? `Panel ${entry.label}` : `New panel ${generatedLabel}`}
         subtitle={joinDetails([savedMessage, section?.name])}
         action={
-          panelId && <DeletePanelButton projectId={projectId} panelId={panelId} label={entry.label} onDeleted={() => form.discardDraft(onClose)} />
+          panelId && (
+            <DeletePanelButton
+              projectId={projectId}
+              panelId={panelId}
+              label={entry.label}
+              onDeleted={() => form.discardDraft(onClose)}
+            />
+          )
         }
       />
       {panelId && (
         <PanelStepper
           panels={job.panels}
           panelId={panelId}
-          onOpen={(panel) => submitPanel((_, panels) => onOpenEntry(createStoredEntry(panel, projectPhotos), panels))}
+          onOpen={(panel) =>
+            submitPanel((_, panels) => onOpenEntry(createStoredEntry(panel, projectPhotos), panels))
+          }
           onDuplicate={() => submitPanel(openDuplicate)}
         />
       )}
-      <PanelFields job={job} entry={entry} generatedLabel={generatedLabel} photoImport={photoImport} />
+      <PanelFields
+        job={job}
+        entry={entry}
+        generatedLabel={generatedLabel}
+        photoImport={photoImport}
+      />
     </FormScreen>
   );
 }

@@ -9,7 +9,12 @@ import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 
-type Props = { panels: Panel[]; panelId: string; onOpen: (panel: Panel) => void; onDuplicate: () => void };
+type Props = {
+  panels: Panel[];
+  panelId: string;
+  onOpen: (panel: Panel) => void;
+  onDuplicate: () => void;
+};
 
 export function PanelStepper({ panels, panelId, onOpen, onDuplicate }: Props): ReactElement {
   const index = panels.findIndex(({ id }) => id === panelId);
@@ -18,9 +23,19 @@ export function PanelStepper({ panels, panelId, onOpen, onDuplicate }: Props): R
   return (
     <Row canWrap isSpread style={{ marginVertical: -SPACING.sm, marginLeft: -SPACING.md }}>
       <Row gap="xs">
-        <IconButton icon={ChevronLeft} label="Previous panel" isDisabled={!previousPanel} onPress={() => previousPanel && onOpen(previousPanel)} />
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous panel"
+          isDisabled={!previousPanel}
+          onPress={() => previousPanel && onOpen(previousPanel)}
+        />
         <Text variant="caption">{`${index + 1} of ${panels.length}`}</Text>
-        <IconButton icon={ChevronRight} label="Next panel" isDisabled={!nextPanel} onPress={() => nextPanel && onOpen(nextPanel)} />
+        <IconButton
+          icon={ChevronRight}
+          label="Next panel"
+          isDisabled={!nextPanel}
+          onPress={() => nextPanel && onOpen(nextPanel)}
+        />
       </Row>
       <Button label="Duplicate" icon={Copy} variant="text" isCompact onPress={onDuplicate} />
     </Row>

@@ -9,7 +9,13 @@ import { listRecentSizes } from '../../../utils/panels/listRecentSizes';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 
-export function RecentSizes({ job, sectionId }: { job: Job; sectionId: string | null }): ReactElement | null {
+export function RecentSizes({
+  job,
+  sectionId,
+}: {
+  job: Job;
+  sectionId: string | null;
+}): ReactElement | null {
   const locale = useLocale();
   const { setValue, clearErrors } = useFormContext();
   const unitSystem = job.project.units;
@@ -25,7 +31,11 @@ export function RecentSizes({ job, sectionId }: { job: Job; sectionId: string | 
   return (
     <ChipRow label="Recent sizes" isScrollable>
       {panels.map((panel) => (
-        <Chip key={panel.id} label={formatPanelSize(panel, unitSystem, locale)} onPress={() => copySize(panel)} />
+        <Chip
+          key={panel.id}
+          label={formatPanelSize(panel, unitSystem, locale)}
+          onPress={() => copySize(panel)}
+        />
       ))}
     </ChipRow>
   );

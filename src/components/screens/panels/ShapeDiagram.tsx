@@ -7,7 +7,13 @@ import type { SideName } from '../../../utils/panels/panelSides';
 import { useTheme } from '../../theme/useTheme';
 
 const PADDING = 4;
-const EXAMPLE_SIZES = { widthUm: 10, topWidthUm: 5, heightUm: 8, customAreaUm2: 100, perimeterUm: null };
+const EXAMPLE_SIZES = {
+  widthUm: 10,
+  topWidthUm: 5,
+  heightUm: 8,
+  customAreaUm2: 100,
+  perimeterUm: null,
+};
 
 type Props = {
   /** Missing sizes are drawn with example proportions. */
@@ -18,7 +24,10 @@ type Props = {
 
 export function ShapeDiagram({ geometry, size, highlightedSide }: Props): ReactElement {
   const { colors } = useTheme();
-  const { points, sides } = buildPanelDiagram({ ...EXAMPLE_SIZES, ...geometry }, size - 2 * PADDING);
+  const { points, sides } = buildPanelDiagram(
+    { ...EXAMPLE_SIZES, ...geometry },
+    size - 2 * PADDING,
+  );
   return (
     <Svg aria-hidden width={size} height={size} viewBox={`${-PADDING} ${-PADDING} ${size} ${size}`}>
       <Polygon
@@ -30,7 +39,12 @@ export function ShapeDiagram({ geometry, size, highlightedSide }: Props): ReactE
         strokeDasharray={geometry.shape === 'custom' ? '5 5' : undefined}
       />
       {highlightedSide && (
-        <Polyline points={formatPoints(sides[highlightedSide])} stroke={colors.primary} strokeWidth={7} strokeLinecap="round" />
+        <Polyline
+          points={formatPoints(sides[highlightedSide])}
+          stroke={colors.primary}
+          strokeWidth={7}
+          strokeLinecap="round"
+        />
       )}
     </Svg>
   );

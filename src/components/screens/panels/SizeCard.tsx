@@ -24,7 +24,11 @@ const NARROW_WINDOW_WIDTH = 360;
 export function SizeCard({ job, entry }: { job: Job; entry: PanelEntry }): ReactElement {
   const locale = useLocale();
   const unitSystem = job.project.units;
-  const { draft, geometry } = useDraftGeometry({ initialGeometry: entry.attributes, unitSystem, locale });
+  const { draft, geometry } = useDraftGeometry({
+    initialGeometry: entry.attributes,
+    unitSystem,
+    locale,
+  });
   const { shape, alignment, isRotated } = draft;
   const { target } = useKeypad();
   const { width, fontScale } = useWindowDimensions();
@@ -45,20 +49,39 @@ export function SizeCard({ job, entry }: { job: Job; entry: PanelEntry }): React
               label={label}
               unitSystem={unitSystem}
               nextFieldName={sides[index + 1]?.name}
-              isPrefilled={entry.panelId === null || entry.attributes.dimensionSource === 'estimated'}
+              isPrefilled={
+                entry.panelId === null || entry.attributes.dimensionSource === 'estimated'
+              }
             />
           ))}
           {shape === 'custom' && (
-            <DecimalField name="customAreaUm2" label="Panel area" suffix={UNIT_LABELS[UNIT_SYSTEMS[unitSystem].areaUnit]} />
+            <DecimalField
+              name="customAreaUm2"
+              label="Panel area"
+              suffix={UNIT_LABELS[UNIT_SYSTEMS[unitSystem].areaUnit]}
+            />
           )}
         </Column>
       </Row>
       <SizeReadout geometry={geometry} unitSystem={unitSystem} />
       {geometry && <SizeNotices job={job} entry={entry} geometry={geometry} />}
-      {(shape === 'tri' || shape === 'trap') && <AlignmentField shape={shape} isRotated={isRotated} />}
-      {shape === 'trap' && <SwitchField name="isRotated" label="Parallel sides are vertical" hint="As on a gable end" />}
+      {(shape === 'tri' || shape === 'trap') && (
+        <AlignmentField shape={shape} isRotated={isRotated} />
+      )}
+      {shape === 'trap' && (
+        <SwitchField
+          name="isRotated"
+          label="Parallel sides are vertical"
+          hint="As on a gable end"
+        />
+      )}
       {shape !== 'rect' && (
-        <LengthField name="perimeterUm" label="Measured perimeter" hint="Optional. It replaces the calculated one." unitSystem={unitSystem} />
+        <LengthField
+          name="perimeterUm"
+          label="Measured perimeter"
+          hint="Optional. It replaces the calculated one."
+          unitSystem={unitSystem}
+        />
       )}
     </Card>
   );

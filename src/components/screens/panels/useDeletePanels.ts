@@ -6,7 +6,9 @@ import type { Panel } from '../../../utils/model/panel';
 import { useDialogs } from '../../dialogs/useDialogs';
 
 /** The returned function asks first, and resolves with whether the panels were deleted. */
-export function useDeletePanels(projectId: string): (panels: Pick<Panel, 'id' | 'label'>[]) => Promise<boolean> {
+export function useDeletePanels(
+  projectId: string,
+): (panels: Pick<Panel, 'id' | 'label'>[]) => Promise<boolean> {
   const runDeletePanels = useAction(deletePanels);
   const { confirmAction, reportFailure } = useDialogs();
   return async (panels) => {

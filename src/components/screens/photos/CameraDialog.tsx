@@ -39,8 +39,16 @@ export function CameraDialog({ onCapture, onClose }: Props): ReactElement {
   const footer = (
     <>
       {status === 'failed' && <Notice tone="error" message={CAMERA_FAILED_MESSAGE} />}
-      {capabilities?.hasFlash && <SwitchRow label="Flash" isOn={isFlashOn} onChange={setIsFlashOn} />}
-      <Button label="Take photo" icon={CameraIcon} isDisabled={!capabilities} isBusy={status === 'capturing'} onPress={capturePhoto} />
+      {capabilities?.hasFlash && (
+        <SwitchRow label="Flash" isOn={isFlashOn} onChange={setIsFlashOn} />
+      )}
+      <Button
+        label="Take photo"
+        icon={CameraIcon}
+        isDisabled={!capabilities}
+        isBusy={status === 'capturing'}
+        onPress={capturePhoto}
+      />
     </>
   );
   return (
@@ -52,7 +60,12 @@ export function CameraDialog({ onCapture, onClose }: Props): ReactElement {
     >
       <ErrorBoundary renderFallback={() => <Notice tone="error" message={CAMERA_FAILED_MESSAGE} />}>
         <Suspense fallback={<Progress />}>
-          <Camera ref={cameraRef} isActive={isAppActive} onReady={setCapabilities} onError={() => setStatus('failed')} />
+          <Camera
+            ref={cameraRef}
+            isActive={isAppActive}
+            onReady={setCapabilities}
+            onError={() => setStatus('failed')}
+          />
         </Suspense>
       </ErrorBoundary>
     </FullScreenDialog>

@@ -13,12 +13,25 @@ export function FileImage({ path, isStored, label, resizeMode }: Props): ReactEl
   if (uri === undefined) return null;
   if (uri === null) {
     return (
-      <View accessible role="img" aria-label={`${label} is missing`} style={[StyleSheet.absoluteFill, styles.missing]}>
+      <View
+        accessible
+        role="img"
+        aria-label={`${label} is missing`}
+        style={[StyleSheet.absoluteFill, styles.missing]}
+      >
         <ImageOff size={28} color={colors.textSecondary} />
       </View>
     );
   }
-  return <Image accessible aria-label={label} source={{ uri }} resizeMode={resizeMode} style={StyleSheet.absoluteFill} />;
+  return (
+    <Image
+      accessible
+      aria-label={label}
+      source={{ uri }}
+      resizeMode={resizeMode}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ missing: { alignItems: 'center', justifyContent: 'center' } });

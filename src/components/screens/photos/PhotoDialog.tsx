@@ -39,9 +39,18 @@ export function PhotoDialog({ photo, onClose }: Props): ReactElement {
     </FormProvider>
   );
   return (
-    <FullScreenDialog title="Photo" footer={footer} onDone={() => form.submitDraft((details) => onClose({ ...photo, ...details }))}>
+    <FullScreenDialog
+      title="Photo"
+      footer={footer}
+      onDone={() => form.submitDraft((details) => onClose({ ...photo, ...details }))}
+    >
       <ZoomView>
-        <FileImage path={photo.filePath} isStored={photo.isStored} label="Full-size photo" resizeMode="contain" />
+        <FileImage
+          path={photo.filePath}
+          isStored={photo.isStored}
+          label="Full-size photo"
+          resizeMode="contain"
+        />
       </ZoomView>
     </FullScreenDialog>
   );

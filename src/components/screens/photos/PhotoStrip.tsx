@@ -26,7 +26,12 @@ export function PhotoStrip({ photos, onPress }: Props): ReactElement {
             style={styles.item}
           >
             <View style={[styles.thumbnail, { backgroundColor: colors.track }]}>
-              <FileImage path={photo.thumbnailPath} isStored={photo.isStored} label="Thumbnail" resizeMode="cover" />
+              <FileImage
+                path={photo.thumbnailPath}
+                isStored={photo.isStored}
+                label="Thumbnail"
+                resizeMode="cover"
+              />
             </View>
             <Text variant="badge" color={photo.isIncludedInQuote ? 'success' : 'textSecondary'}>
               {quoteStatus}
@@ -41,5 +46,10 @@ export function PhotoStrip({ photos, onPress }: Props): ReactElement {
 const styles = StyleSheet.create({
   strip: { gap: SPACING.sm },
   item: { alignItems: 'center', gap: SPACING.xs },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADIUS.control, overflow: 'hidden' },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
 });

@@ -3,7 +3,11 @@ import Images from 'lucide-react-native/icons/images';
 import { type ReactElement, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import type { PhotoImport } from '../../../state/hooks/usePhotoImport';
-import { useCameraPermission, useLinkOpener, usePhotoLibrary } from '../../../state/hooks/useServices';
+import {
+  useCameraPermission,
+  useLinkOpener,
+  usePhotoLibrary,
+} from '../../../state/hooks/useServices';
 import { formatCount } from '../../../utils/format/formatCount';
 import type { PanelDraft } from '../../../utils/panels/panelDraft';
 import type { PhotoDraft } from '../../../utils/photos/photoDraft';
@@ -26,7 +30,10 @@ function CameraDeniedNotice(): ReactElement {
     <Notice
       tone="warning"
       message="CageTally is not allowed to use the camera. Allow it in Settings, or choose from your library."
-      action={{ label: 'Open Settings', onPress: () => reportFailure(linkOpener.openAppSettings(), failureMessage) }}
+      action={{
+        label: 'Open Settings',
+        onPress: () => reportFailure(linkOpener.openAppSettings(), failureMessage),
+      }}
     />
   );
 }
@@ -46,16 +53,23 @@ export function PhotosField({ photoImport }: { photoImport: PhotoImport }): Reac
     const hasAccess = await cameraPermission.requestAccess();
     setIsCameraDenied(!hasAccess);
     if (!hasAccess) return;
-    await showDialog((closeDialog) => <CameraDialog onCapture={(path) => importImages([path])} onClose={closeDialog} />);
+    await showDialog((closeDialog) => (
+      <CameraDialog onCapture={(path) => importImages([path])} onClose={closeDialog} />
+    ));
   }
 
   async function choosePhotos(): Promise<void> {
-    if (await confirmStorage()) importImages(await photoLibrary.pickImages({ allowsMultiple: true }));
+    if (await confirmStorage())
+      importImages(await photoLibrary.pickImages({ allowsMultiple: true }));
   }
 
   async function editPhoto(photo: PhotoDraft): Promise<void> {
-    const editedPhoto = await showDialog<PhotoDraft | null>((closeDialog) => <PhotoDialog photo={photo} onClose={closeDialog} />);
-    field.onChange(getValues('photos').flatMap((other) => (other.id === photo.id ? (editedPhoto ?? []) : other)));
+    const editedPhoto = await showDialog<PhotoDraft | null>((closeDialog) => (
+      <PhotoDialog photo={photo} onClose={closeDialog} />
+    ));
+    field.onChange(
+      getValues('photos').flatMap((other) => (other.id === photo.id ? (editedPhoto ?? []) : other)),
+    );
   }
 
   return (
@@ -83,7 +97,9 @@ export function PhotosField({ photoImport }: { photoImport: PhotoImport }): Reac
           icon={Images}
           variant="tonal"
           isCompact
-          onPress={() => reportFailure(choosePhotos(), 'Your library could not be opened. Try again.')}
+          onPress={() =>
+            reportFailure(choosePhotos(), 'Your library could not be opened. Try again.')
+          }
         />
       </FillRow>
     </Card>

@@ -16,7 +16,11 @@ export function ZoomView({ children }: { children: ReactNode }): ReactElement {
     const scale = clamp(zoom.get().scale * scaleFactor, 1, MAX_SCALE);
     const maxX = (size.get().width * (scale - 1)) / 2;
     const maxY = (size.get().height * (scale - 1)) / 2;
-    zoom.set({ scale, x: clamp(zoom.get().x + deltaX, -maxX, maxX), y: clamp(zoom.get().y + deltaY, -maxY, maxY) });
+    zoom.set({
+      scale,
+      x: clamp(zoom.get().x + deltaX, -maxX, maxX),
+      y: clamp(zoom.get().y + deltaY, -maxY, maxY),
+    });
   }
 
   const gesture = Gesture.Simultaneous(
@@ -33,7 +37,11 @@ export function ZoomView({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.viewport} onLayout={({ nativeEvent }) => size.set(nativeEvent.layout)}>
+      <View
+        collapsable={false}
+        style={styles.viewport}
+        onLayout={({ nativeEvent }) => size.set(nativeEvent.layout)}
+      >
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>

@@ -16,12 +16,18 @@ export function MapFallback({ job, onPanelPress }: Props): ReactElement {
       data={job.sections.filter((section) => panelsBySectionId.has(section.id))}
       keyExtractor={(section) => section.id}
       ListHeaderComponent={
-        <Notice tone="warning" message="3D could not start on this phone, so here is the panel map." />
+        <Notice
+          tone="warning"
+          message="3D could not start on this phone, so here is the panel map."
+        />
       }
       ListHeaderComponentStyle={{ marginBottom: SPACING.md }}
       renderItem={({ item: section }) => (
         <Card title={section.name}>
-          <PanelMap panels={panelsBySectionId.get(section.id) ?? []} onPanelPress={(panel) => onPanelPress(panel.id)} />
+          <PanelMap
+            panels={panelsBySectionId.get(section.id) ?? []}
+            onPanelPress={(panel) => onPanelPress(panel.id)}
+          />
         </Card>
       )}
     />

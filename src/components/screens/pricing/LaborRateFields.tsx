@@ -14,13 +14,22 @@ export function LaborRateFields({ currency }: { currency: string }): ReactElemen
   const [areaRateUnit, panelRate] = useWatch({ control, name: ['areaRateUnit', 'panelRate'] });
   return (
     <Card title="Labor">
-      <ChoiceField name="laborMode" label="Charge labor" choices={listChoices(LABOR_MODE_LABELS)} isLabelHidden />
+      <ChoiceField
+        name="laborMode"
+        label="Charge labor"
+        choices={listChoices(LABOR_MODE_LABELS)}
+        isLabelHidden
+      />
       <FillRow minimumItemWidth={120}>
         <DecimalField name="panelRate" label="Rate per panel" suffix={currency} />
         <DecimalField name="hourlyRate" label="Rate per hour" suffix={currency} />
       </FillRow>
       <FillRow minimumItemWidth={120}>
-        <DecimalField name="areaRate" label={`Rate per ${UNIT_LABELS[areaRateUnit]}`} suffix={currency} />
+        <DecimalField
+          name="areaRate"
+          label={`Rate per ${UNIT_LABELS[areaRateUnit]}`}
+          suffix={currency}
+        />
         <ChoiceField
           name="areaRateUnit"
           label="Area unit"
@@ -35,7 +44,13 @@ export function LaborRateFields({ currency }: { currency: string }): ReactElemen
       >
         <FillRow minimumItemWidth={120}>
           {listChoices(PANEL_TYPE_LABELS).map(({ value, label }) => (
-            <DecimalField key={value} name={`panelTypeRates.${value}`} label={`${label} panel`} placeholder={panelRate} suffix={currency} />
+            <DecimalField
+              key={value}
+              name={`panelTypeRates.${value}`}
+              label={`${label} panel`}
+              placeholder={panelRate}
+              suffix={currency}
+            />
           ))}
         </FillRow>
       </MoreSection>

@@ -22,7 +22,13 @@ type Props = {
   onSave: (settings: PricingSettings) => Promise<void>;
 };
 
-export function PricingForm({ settings, unitSystem, currency, introduction, onSave }: Props): ReactElement {
+export function PricingForm({
+  settings,
+  unitSystem,
+  currency,
+  introduction,
+  onSave,
+}: Props): ReactElement {
   const locale = useLocale();
   return (
     <EditScreen
@@ -46,7 +52,12 @@ export function PricingForm({ settings, unitSystem, currency, introduction, onSa
       <Card title="Tax">
         <FillRow minimumItemWidth={120}>
           <DecimalField name="taxPercent" label="Tax rate" placeholder="0" suffix="%" />
-          <TextField name="taxLabel" label="Tax label" placeholder="Tax" hint="Such as VAT or GST" />
+          <TextField
+            name="taxLabel"
+            label="Tax label"
+            placeholder="Tax"
+            hint="Such as VAT or GST"
+          />
         </FillRow>
         <SwitchField name="isLaborTaxable" label="Tax labor" />
       </Card>

@@ -20,21 +20,41 @@ export function AddActions({ job }: { job: Job }): ReactElement {
   const sectionActions = (
     <Column gap="sm">
       <FillRow minimumItemWidth={140}>
-        <Button label="Add wall" icon={Columns3} variant="tonal" onPress={() => navigation.navigate('AddWall', parameters)} />
+        <Button
+          label="Add wall"
+          icon={Columns3}
+          variant="tonal"
+          onPress={() => navigation.navigate('AddWall', parameters)}
+        />
         <Button
           label="Add section"
           icon={Plus}
           variant="tonal"
-          onPress={() => showDialog((closeDialog) => <SectionDialog job={job} onClose={closeDialog} />)}
+          onPress={() =>
+            showDialog((closeDialog) => <SectionDialog job={job} onClose={closeDialog} />)
+          }
         />
       </FillRow>
-      <Button label="Start from a template" icon={House} variant="tonal" onPress={() => navigation.navigate('Template', parameters)} />
+      <Button
+        label="Start from a template"
+        icon={House}
+        variant="tonal"
+        onPress={() => navigation.navigate('Template', parameters)}
+      />
     </Column>
   );
   if (job.sections.length > 0) return sectionActions;
   return (
-    <EmptyState icon={Ruler} title="No panels yet" message="Add panels one by one for a repair, or lay out a whole wall or cage at once.">
-      <Button label="Add panel" icon={Plus} onPress={() => navigation.navigate('PanelEditor', parameters)} />
+    <EmptyState
+      icon={Ruler}
+      title="No panels yet"
+      message="Add panels one by one for a repair, or lay out a whole wall or cage at once."
+    >
+      <Button
+        label="Add panel"
+        icon={Plus}
+        onPress={() => navigation.navigate('PanelEditor', parameters)}
+      />
       {sectionActions}
     </EmptyState>
   );

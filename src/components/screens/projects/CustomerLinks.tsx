@@ -8,7 +8,10 @@ import { useDialogs } from '../../dialogs/useDialogs';
 import { Button } from '../../ui/Button';
 import { FillRow } from '../../ui/FillRow';
 
-export function CustomerLinks({ phone, email }: Pick<Project, 'phone' | 'email'>): ReactElement | null {
+export function CustomerLinks({
+  phone,
+  email,
+}: Pick<Project, 'phone' | 'email'>): ReactElement | null {
   const linkOpener = useLinkOpener();
   const { reportFailure } = useDialogs();
   const phoneUrl = createPhoneUrl(phone);
@@ -22,7 +25,9 @@ export function CustomerLinks({ phone, email }: Pick<Project, 'phone' | 'email'>
           icon={Phone}
           variant="outlined"
           isCompact
-          onPress={() => reportFailure(linkOpener.openUrl(phoneUrl), 'This device has no app for calls.')}
+          onPress={() =>
+            reportFailure(linkOpener.openUrl(phoneUrl), 'This device has no app for calls.')
+          }
         />
       )}
       {email !== '' && (
@@ -32,7 +37,12 @@ export function CustomerLinks({ phone, email }: Pick<Project, 'phone' | 'email'>
           icon={Mail}
           variant="outlined"
           isCompact
-          onPress={() => reportFailure(linkOpener.openUrl(createEmailUrl(email)), 'This device has no e-mail app.')}
+          onPress={() =>
+            reportFailure(
+              linkOpener.openUrl(createEmailUrl(email)),
+              'This device has no e-mail app.',
+            )
+          }
         />
       )}
     </FillRow>

@@ -17,7 +17,9 @@ export function NewProjectScreen({ navigation }: ScreenProps<'NewProject'>): Rea
 
   return (
     <QueryView query={useBusiness()}>
-      {({ defaultUnits }) => <ProjectForm initialDetails={createEmptyProjectDraft(defaultUnits)} onSave={saveProject} />}
+      {({ defaultUnits }) => (
+        <ProjectForm initialDetails={createEmptyProjectDraft(defaultUnits)} onSave={saveProject} />
+      )}
     </QueryView>
   );
 }

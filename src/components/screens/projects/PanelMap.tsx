@@ -21,11 +21,17 @@ export function PanelMap({ panels, selectedIds, onPressPanel }: Props): ReactEle
   const { width, onLayout } = useCardContentWidth();
   const [pageIndex, setPageIndex] = useState(0);
   const map = useMemo(
-    () => buildPanelMap(panels, { availableWidth: width - FRAME_WIDTH, minimumCellSize: TOUCH_TARGET_SIZE, maxHeight: PREFERRED_MAX_HEIGHT }),
+    () =>
+      buildPanelMap(panels, {
+        availableWidth: width - FRAME_WIDTH,
+        minimumCellSize: TOUCH_TARGET_SIZE,
+        maxHeight: PREFERRED_MAX_HEIGHT,
+      }),
     [panels, width],
   );
   const nearbyCells = map.cells.filter(
-    ({ bounds }) => bounds.x + bounds.width > (pageIndex - 1) * width && bounds.x < (pageIndex + 2) * width,
+    ({ bounds }) =>
+      bounds.x + bounds.width > (pageIndex - 1) * width && bounds.x < (pageIndex + 2) * width,
   );
   return (
     <ScrollView
@@ -38,7 +44,12 @@ export function PanelMap({ panels, selectedIds, onPressPanel }: Props): ReactEle
     >
       <View style={{ width: map.width + FRAME_WIDTH, height: map.height + FRAME_WIDTH }}>
         {nearbyCells.map((cell) => (
-          <PanelMapCell key={cell.panel.id} cell={cell} isSelected={selectedIds?.has(cell.panel.id)} onPress={() => onPressPanel(cell.panel)} />
+          <PanelMapCell
+            key={cell.panel.id}
+            cell={cell}
+            isSelected={selectedIds?.has(cell.panel.id)}
+            onPress={() => onPressPanel(cell.panel)}
+          />
         ))}
       </View>
     </ScrollView>

@@ -27,7 +27,13 @@ export function PanelMapCell({ cell, isSelected, onPress }: Props): ReactElement
   const colors = isSelected ? SELECTED_PANEL_COLORS : PANEL_COLORS[state];
   const width = bounds.width + FRAME_WIDTH;
   const height = bounds.height + FRAME_WIDTH;
-  const textProps = { x: label.x, y: label.y, fontSize: label.fontSize, fontFamily: FONTS.bold, textAnchor: 'middle' } as const;
+  const textProps = {
+    x: label.x,
+    y: label.y,
+    fontSize: label.fontSize,
+    fontFamily: FONTS.bold,
+    textAnchor: 'middle',
+  } as const;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
@@ -36,16 +42,41 @@ export function PanelMapCell({ cell, isSelected, onPress }: Props): ReactElement
       onPress={onPress}
       style={[styles.cell, { left: bounds.x, top: bounds.y, width, height }]}
     >
-      <Svg width={width} height={height} viewBox={`${bounds.x - FRAME_WIDTH / 2} ${bounds.y - FRAME_WIDTH / 2} ${width} ${height}`}>
-        <Polygon points={points} fill={colors.fill} stroke={FRAME_COLOR} strokeWidth={FRAME_WIDTH} strokeLinejoin="round" />
+      <Svg
+        width={width}
+        height={height}
+        viewBox={`${bounds.x - FRAME_WIDTH / 2} ${bounds.y - FRAME_WIDTH / 2} ${width} ${height}`}
+      >
+        <Polygon
+          points={points}
+          fill={colors.fill}
+          stroke={FRAME_COLOR}
+          strokeWidth={FRAME_WIDTH}
+          strokeLinejoin="round"
+        />
         {state === 'damaged' && (
           <>
             <Defs>
-              <Pattern id={hatchId} width={HATCH_PATTERN.size} height={HATCH_PATTERN.size} patternUnits="userSpaceOnUse">
-                <Path d={HATCH_PATTERN.path} stroke={HATCH_PATTERN.color} strokeWidth={HATCH_PATTERN.strokeWidth} />
+              <Pattern
+                id={hatchId}
+                width={HATCH_PATTERN.size}
+                height={HATCH_PATTERN.size}
+                patternUnits="userSpaceOnUse"
+              >
+                <Path
+                  d={HATCH_PATTERN.path}
+                  stroke={HATCH_PATTERN.color}
+                  strokeWidth={HATCH_PATTERN.strokeWidth}
+                />
               </Pattern>
             </Defs>
-            <Polygon points={points} fill={`url(#${hatchId})`} stroke={FRAME_COLOR} strokeWidth={FRAME_WIDTH} strokeLinejoin="round" />
+            <Polygon
+              points={points}
+              fill={`url(#${hatchId})`}
+              stroke={FRAME_COLOR}
+              strokeWidth={FRAME_WIDTH}
+              strokeLinejoin="round"
+            />
             <SvgText {...textProps} stroke={colors.fill} strokeWidth={6} strokeLinejoin="round">
               {label.text}
             </SvgText>
@@ -54,7 +85,14 @@ export function PanelMapCell({ cell, isSelected, onPress }: Props): ReactElement
         <SvgText {...textProps} fill={colors.label}>
           {label.text}
         </SvgText>
-        {checkMarkPoints && <Polyline points={formatPoints(checkMarkPoints)} fill="none" stroke={colors.label} strokeWidth={2} />}
+        {checkMarkPoints && (
+          <Polyline
+            points={formatPoints(checkMarkPoints)}
+            fill="none"
+            stroke={colors.label}
+            strokeWidth={2}
+          />
+        )}
       </Svg>
     </Touchable>
   );

@@ -34,14 +34,21 @@ export function PanelRow({ panel, unitSystem, isSelected, onPress }: Props): Rea
   const { colors } = useTheme();
   const CheckboxIcon = isSelected ? SquareCheck : Square;
   return (
-    <Touchable role={isSelected === undefined ? 'button' : 'checkbox'} aria-checked={isSelected} onPress={onPress}>
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      onPress={onPress}
+    >
       <Card>
         <Row gap="md">
           {isSelected !== undefined && <CheckboxIcon size={24} color={colors.primary} />}
           <Column isFlexible>
             <Row canWrap isSpread>
               <Text variant="bodyStrong">{panel.label}</Text>
-              <Badge label={describePanelState(panel)} tone={STATE_TONES[getPanelState(panel, 'proposed')]} />
+              <Badge
+                label={describePanelState(panel)}
+                tone={STATE_TONES[getPanelState(panel, 'proposed')]}
+              />
             </Row>
             <Row canWrap isSpread gap="xs">
               <Text>{formatPanelSize(panel, unitSystem, locale)}</Text>

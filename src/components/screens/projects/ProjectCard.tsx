@@ -48,7 +48,10 @@ export function ProjectCard({ project, now, onPress }: Props): ReactElement {
         </Column>
         <Row canWrap isSpread>
           <Row>
-            <Badge label={PROJECT_STATUS_LABELS[project.status]} tone={STATUS_TONES[project.status]} />
+            <Badge
+              label={PROJECT_STATUS_LABELS[project.status]}
+              tone={STATUS_TONES[project.status]}
+            />
             {project.isSample && <Badge label="Sample" tone="warning" />}
           </Row>
           <Text variant="caption">{`Edited ${formatRelativeDate(new Date(project.updatedAt), now)}`}</Text>

@@ -29,7 +29,11 @@ import { SectionList, type SectionView } from './SectionList';
 
 const VIEW_CHOICES = listChoices<SectionView>({ map: 'Map', list: 'List' });
 
-function ProjectDetail({ job, route, navigation }: ScreenProps<'ProjectDetail'> & { job: Job }): ReactElement {
+function ProjectDetail({
+  job,
+  route,
+  navigation,
+}: ScreenProps<'ProjectDetail'> & { job: Job }): ReactElement {
   const { project, panels, business } = job;
   const locale = useLocale();
   const [view, setView] = usePreference<SectionView>('sectionView', ['map', 'list']);
@@ -46,7 +50,15 @@ function ProjectDetail({ job, route, navigation }: ScreenProps<'ProjectDetail'> 
           <Column isFlexible>
             <SegmentedControl label="View" choices={VIEW_CHOICES} value={view} onChange={setView} />
           </Column>
-          {!isSelecting && <Button label="Select" icon={SquareCheck} variant="outlined" isCompact onPress={selection.startSelecting} />}
+          {!isSelecting && (
+            <Button
+              label="Select"
+              icon={SquareCheck}
+              variant="outlined"
+              isCompact
+              onPress={selection.startSelecting}
+            />
+          )}
         </Row>
       )}
       {isSelecting && <SelectionChips panels={panels} selection={selection} />}
@@ -56,11 +68,17 @@ function ProjectDetail({ job, route, navigation }: ScreenProps<'ProjectDetail'> 
     <>
       {undoNotice}
       {isSelecting && <SelectionBar job={job} selection={selection} applyEdit={applyEdit} />}
-      <TotalBar label="Running total" amountText={formatMoney(runningTotal, business.currency, locale)}>
+      <TotalBar
+        label="Running total"
+        amountText={formatMoney(runningTotal, business.currency, locale)}
+      >
         {isSelecting ? (
           <Button label="Done" onPress={selection.stopSelecting} />
         ) : (
-          <Button label="Estimate" onPress={() => navigation.navigate('Estimate', { projectId: project.id })} />
+          <Button
+            label="Estimate"
+            onPress={() => navigation.navigate('Estimate', { projectId: project.id })}
+          />
         )}
       </TotalBar>
     </>
@@ -78,5 +96,9 @@ function ProjectDetail({ job, route, navigation }: ScreenProps<'ProjectDetail'> 
 }
 
 export function ProjectDetailScreen(props: ScreenProps<'ProjectDetail'>): ReactElement {
-  return <QueryView query={useJob(props.route.params.projectId)}>{(job) => <ProjectDetail {...props} job={job} />}</QueryView>;
+  return (
+    <QueryView query={useJob(props.route.params.projectId)}>
+      {(job) => <ProjectDetail {...props} job={job} />}
+    </QueryView>
+  );
 }

@@ -15,7 +15,10 @@ type Props = { initialDetails: ProjectDetails; onSave: (details: ProjectDetails)
 export function ProjectForm({ initialDetails, onSave }: Props): ReactElement {
   const form = useDraftForm(projectDraftSchema, initialDetails);
   return (
-    <FormScreen form={form} footer={<Button label="Save" onPress={() => form.submitDraft(onSave)} />}>
+    <FormScreen
+      form={form}
+      footer={<Button label="Save" onPress={() => form.submitDraft(onSave)} />}
+    >
       <TextField
         name="customerName"
         label="Customer name"
@@ -24,11 +27,26 @@ export function ProjectForm({ initialDetails, onSave }: Props): ReactElement {
         autoFocus={initialDetails.customerName === ''}
         nextFieldName="siteAddress"
       />
-      <TextField name="siteAddress" label="Site address" autoCapitalize="words" nextFieldName="phone" />
+      <TextField
+        name="siteAddress"
+        label="Site address"
+        autoCapitalize="words"
+        nextFieldName="phone"
+      />
       <ContactFields />
-      <ChoiceField name="enclosureType" label="Enclosure" appearance="chips" choices={listChoices(ENCLOSURE_TYPE_LABELS)} />
+      <ChoiceField
+        name="enclosureType"
+        label="Enclosure"
+        appearance="chips"
+        choices={listChoices(ENCLOSURE_TYPE_LABELS)}
+      />
       <ChoiceField name="units" label="Units" choices={listChoices(UNIT_SYSTEM_LABELS)} />
-      <TextField name="notes" label="Notes" hint="For you only. Notes do not print on the quote." multiline />
+      <TextField
+        name="notes"
+        label="Notes"
+        hint="For you only. Notes do not print on the quote."
+        multiline
+      />
     </FormScreen>
   );
 }

@@ -30,7 +30,9 @@ const STATUS_FILTER_CHOICES = listChoices({ all: 'All', ...PROJECT_STATUS_LABELS
 
 function NewProjectButton(): ReactElement {
   const navigation = useStackNavigation();
-  return <Button label="New project" icon={Plus} onPress={() => navigation.navigate('NewProject')} />;
+  return (
+    <Button label="New project" icon={Plus} onPress={() => navigation.navigate('NewProject')} />
+  );
 }
 
 function SampleProjectButton({ variant }: { variant: 'tonal' | 'text' }): ReactElement {
@@ -42,7 +44,13 @@ function SampleProjectButton({ variant }: { variant: 'tonal' | 'text' }): ReactE
     navigation.navigate('ProjectDetail', { projectId: await runLoadSampleProject() });
   }
 
-  return <Button label="Load sample project" variant={variant} onPress={() => reportFailure(openSample())} />;
+  return (
+    <Button
+      label="Load sample project"
+      variant={variant}
+      onPress={() => reportFailure(openSample())}
+    />
+  );
 }
 
 function NoProjects(): ReactElement {
@@ -85,16 +93,30 @@ function ProjectList({ projects }: { projects: ProjectSummary[] }): ReactElement
           clearButtonMode="while-editing"
           returnKeyType="search"
         />
-        <ChoiceChips label="Status" choices={STATUS_FILTER_CHOICES} value={statusFilter} onChange={setStatusFilter} isScrollable />
+        <ChoiceChips
+          label="Status"
+          choices={STATUS_FILTER_CHOICES}
+          value={statusFilter}
+          onChange={setStatusFilter}
+          isScrollable
+        />
       </Column>
       <VirtualList
         data={filterProjects(projects, searchText, statusFilter)}
         keyExtractor={(project) => project.id}
         renderItem={({ item }) => (
-          <ProjectCard project={item} now={now} onPress={() => navigation.navigate('ProjectDetail', { projectId: item.id })} />
+          <ProjectCard
+            project={item}
+            now={now}
+            onPress={() => navigation.navigate('ProjectDetail', { projectId: item.id })}
+          />
         )}
         ListEmptyComponent={
-          <EmptyState icon={Search} title="No matching projects" message="Try another search or status.">
+          <EmptyState
+            icon={Search}
+            title="No matching projects"
+            message="Try another search or status."
+          >
             <Button label="Show all projects" variant="tonal" onPress={clearFilters} />
           </EmptyState>
         }

@@ -19,7 +19,13 @@ import { listChoices } from '../../ui/choices';
 import { IconButton } from '../../ui/IconButton';
 import type { ApplyBulkEdit } from '../selection/useBulkEdit';
 
-export function ProjectMenuButton({ job, applyEdit }: { job: Job; applyEdit: ApplyBulkEdit }): ReactElement {
+export function ProjectMenuButton({
+  job,
+  applyEdit,
+}: {
+  job: Job;
+  applyEdit: ApplyBulkEdit;
+}): ReactElement {
   const { project, sections, panels } = job;
   const projectId = project.id;
   const navigation = useStackNavigation();
@@ -54,10 +60,28 @@ export function ProjectMenuButton({ job, applyEdit }: { job: Job; applyEdit: App
 
   function showProjectMenu(): void {
     void showMenu(project.customerName, [
-      { label: 'Edit project', detail: 'Customer, site, units and notes', icon: Pencil, onSelect: () => navigation.navigate('EditProject', { projectId }) },
-      { label: 'Set status', detail: PROJECT_STATUS_LABELS[project.status], icon: Flag, onSelect: showStatusMenu },
-      panels.length > 0 && { label: 'Rescreen all', icon: CheckCheck, onSelect: () => reportFailure(applyEdit(panels, { action: 'rescreen' })) },
-      sections.length > 1 && { label: 'Reorder sections', icon: ArrowUpDown, onSelect: () => navigation.navigate('Reorder', { projectId }) },
+      {
+        label: 'Edit project',
+        detail: 'Customer, site, units and notes',
+        icon: Pencil,
+        onSelect: () => navigation.navigate('EditProject', { projectId }),
+      },
+      {
+        label: 'Set status',
+        detail: PROJECT_STATUS_LABELS[project.status],
+        icon: Flag,
+        onSelect: showStatusMenu,
+      },
+      panels.length > 0 && {
+        label: 'Rescreen all',
+        icon: CheckCheck,
+        onSelect: () => reportFailure(applyEdit(panels, { action: 'rescreen' })),
+      },
+      sections.length > 1 && {
+        label: 'Reorder sections',
+        icon: ArrowUpDown,
+        onSelect: () => navigation.navigate('Reorder', { projectId }),
+      },
       {
         label: 'Duplicate project',
         detail: 'Keeps the measurements for a repeat visit',

@@ -13,7 +13,15 @@ import { FillRow } from '../../ui/FillRow';
 import { Text } from '../../ui/Text';
 import { CustomerLinks } from './CustomerLinks';
 
-function PanelCount({ count, label, color }: { count: number; label: string; color: ColorName }): ReactElement {
+function PanelCount({
+  count,
+  label,
+  color,
+}: {
+  count: number;
+  label: string;
+  color: ColorName;
+}): ReactElement {
   return (
     <View accessible role="group" aria-label={`${count} ${label}`} style={styles.count}>
       <Text variant="title" color={color}>
@@ -24,23 +32,52 @@ function PanelCount({ count, label, color }: { count: number; label: string; col
   );
 }
 
-export function ProjectOverview({ project, panels }: Pick<Job, 'project' | 'panels'>): ReactElement {
+export function ProjectOverview({
+  project,
+  panels,
+}: Pick<Job, 'project' | 'panels'>): ReactElement {
   const navigation = useStackNavigation();
   const parameters = { projectId: project.id };
   return (
     <>
       <FillRow>
-        <Button label="3D preview" icon={Box} variant="tonal" isCompact onPress={() => navigation.navigate('Preview3d', parameters)} />
-        <Button label="Cut list" icon={Scissors} variant="tonal" isCompact onPress={() => navigation.navigate('CutList', parameters)} />
-        <Button label="Quotes" icon={FileText} variant="tonal" isCompact onPress={() => navigation.navigate('QuoteHistory', parameters)} />
+        <Button
+          label="3D preview"
+          icon={Box}
+          variant="tonal"
+          isCompact
+          onPress={() => navigation.navigate('Preview3d', parameters)}
+        />
+        <Button
+          label="Cut list"
+          icon={Scissors}
+          variant="tonal"
+          isCompact
+          onPress={() => navigation.navigate('CutList', parameters)}
+        />
+        <Button
+          label="Quotes"
+          icon={FileText}
+          variant="tonal"
+          isCompact
+          onPress={() => navigation.navigate('QuoteHistory', parameters)}
+        />
       </FillRow>
       <CustomerLinks phone={project.phone} email={project.email} />
       {panels.length > 0 && (
         <Card>
           <FillRow minimumItemWidth={80}>
-            <PanelCount count={panels.length} label={panels.length === 1 ? 'panel' : 'panels'} color="text" />
+            <PanelCount
+              count={panels.length}
+              label={panels.length === 1 ? 'panel' : 'panels'}
+              color="text"
+            />
             <PanelCount count={panels.filter(isDamaged).length} label="damaged" color="error" />
-            <PanelCount count={panels.filter(isMarkedForWork).length} label="to replace" color="success" />
+            <PanelCount
+              count={panels.filter(isMarkedForWork).length}
+              label="to replace"
+              color="success"
+            />
           </FillRow>
         </Card>
       )}

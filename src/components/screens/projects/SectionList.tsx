@@ -51,10 +51,19 @@ export function SectionList({ job, view, selection, header }: Props): ReactEleme
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (item.type === 'panel') {
-      return <PanelRow panel={item.panel} unitSystem={project.units} isSelected={selectedIds?.has(item.id)} onPress={() => pressPanel(item.panel)} />;
+      return (
+        <PanelRow
+          panel={item.panel}
+          unitSystem={project.units}
+          isSelected={selectedIds?.has(item.id)}
+          onPress={() => pressPanel(item.panel)}
+        />
+      );
     }
     const { section, panels } = item;
-    const sectionHeader = <SectionHeader job={job} section={section} panels={panels} selection={selection} />;
+    const sectionHeader = (
+      <SectionHeader job={job} section={section} panels={panels} selection={selection} />
+    );
     if (view === 'list') return <Column style={{ padding: SPACING.md }}>{sectionHeader}</Column>;
     return (
       <Card>
@@ -62,7 +71,12 @@ export function SectionList({ job, view, selection, header }: Props): ReactEleme
         {panels.length === 0 ? (
           <Text variant="caption">Tap + to add the first panel.</Text>
         ) : (
-          <PanelMap key={section.id} panels={panels} selectedIds={selectedIds} onPressPanel={pressPanel} />
+          <PanelMap
+            key={section.id}
+            panels={panels}
+            selectedIds={selectedIds}
+            onPressPanel={pressPanel}
+          />
         )}
       </Card>
     );

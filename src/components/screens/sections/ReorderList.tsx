@@ -26,7 +26,10 @@ export function ReorderList({ items, onReorder }: Props): ReactElement {
       onReorder(items.toSpliced(index, 1).toSpliced(index + offset, 0, item));
     }
     return (
-      <Row gap="xs" style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+      <Row
+        gap="xs"
+        style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      >
         <Sortable.Handle>
           <View testID={`drag-handle-${index}`} style={styles.handle}>
             <GripVertical size={22} color={colors.textSecondary} />
@@ -36,8 +39,18 @@ export function ReorderList({ items, onReorder }: Props): ReactElement {
           <Text variant="bodyStrong">{item.name}</Text>
           {item.detail !== undefined && <Text variant="caption">{item.detail}</Text>}
         </Column>
-        <IconButton icon={ChevronUp} label={`Move ${item.name} up`} isDisabled={index === 0} onPress={() => moveItem(-1)} />
-        <IconButton icon={ChevronDown} label={`Move ${item.name} down`} isDisabled={index === items.length - 1} onPress={() => moveItem(1)} />
+        <IconButton
+          icon={ChevronUp}
+          label={`Move ${item.name} up`}
+          isDisabled={index === 0}
+          onPress={() => moveItem(-1)}
+        />
+        <IconButton
+          icon={ChevronDown}
+          label={`Move ${item.name} down`}
+          isDisabled={index === items.length - 1}
+          onPress={() => moveItem(1)}
+        />
       </Row>
     );
   }
@@ -62,5 +75,10 @@ export function ReorderList({ items, onReorder }: Props): ReactElement {
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg },
   row: { paddingVertical: SPACING.xs, borderWidth: 1, borderRadius: RADIUS.card },
-  handle: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

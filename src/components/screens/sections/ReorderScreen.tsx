@@ -21,17 +21,26 @@ function listPanelItems(job: Job, sectionId: string, locale: Locale): ReorderIte
     .map((panel) => ({
       id: panel.id,
       name: panel.label,
-      detail: joinDetails([formatPanelSize(panel, job.project.units, locale), panel.isStacked && 'above previous']),
+      detail: joinDetails([
+        formatPanelSize(panel, job.project.units, locale),
+        panel.isStacked && 'above previous',
+      ]),
     }));
 }
 
-function ReorderView({ job, route, navigation }: ScreenProps<'Reorder'> & { job: Job }): ReactElement {
+function ReorderView({
+  job,
+  route,
+  navigation,
+}: ScreenProps<'Reorder'> & { job: Job }): ReactElement {
   const { projectId, sectionId } = route.params;
   const tableName = sectionId ? 'panels' : 'sections';
   const locale = useLocale();
   const runReorderRows = useAction(reorderRows);
   const { reportFailure } = useDialogs();
-  const [items, setItems] = useState<ReorderItem[]>(() => (sectionId ? listPanelItems(job, sectionId, locale) : job.sections));
+  const [items, setItems] = useState<ReorderItem[]>(() =>
+    sectionId ? listPanelItems(job, sectionId, locale) : job.sections,
+  );
 
   async function saveOrder(reorderedItems: ReorderItem[]): Promise<void> {
     setItems(reorderedItems);
@@ -49,5 +58,9 @@ function ReorderView({ job, route, navigation }: ScreenProps<'Reorder'> & { job:
 }
 
 export function ReorderScreen(props: ScreenProps<'Reorder'>): ReactElement {
-  return <QueryView query={useJob(props.route.params.projectId)}>{(job) => <ReorderView {...props} job={job} />}</QueryView>;
+  return (
+    <QueryView query={useJob(props.route.params.projectId)}>
+      {(job) => <ReorderView {...props} job={job} />}
+    </QueryView>
+  );
 }

@@ -32,7 +32,10 @@ export function SectionDialog({ job, section, onClose }: Props): ReactElement {
   const locale = useLocale();
   const runSaveSection = useAction(saveSection);
   const initialDetails = section ?? { ...PLAIN_WALL_PLACEMENT, name: '' };
-  const form = useDraftForm(createSectionDraftSchema(initialDetails, locale), createSectionDraft(initialDetails, locale));
+  const form = useDraftForm(
+    createSectionDraftSchema(initialDetails, locale),
+    createSectionDraft(initialDetails, locale),
+  );
   const [kind, turnSign] = useWatch({ control: form.methods.control, name: ['kind', 'turnSign'] });
   const parentChoices = listRowChoices(job.sections.filter(({ id }) => id !== section?.id));
   return (
@@ -43,15 +46,28 @@ export function SectionDialog({ job, section, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <SectionNameField sections={job.sections} />
-      <ChoiceField name="kind" label="This section is a" choices={listChoices({ wall: 'Wall', roof: 'Roof' })} />
+      <ChoiceField
+        name="kind"
+        label="This section is a"
+        choices={listChoices({ wall: 'Wall', roof: 'Roof' })}
+      />
       {kind === 'wall' ? (
         <MoreSection summary="corner angle" fieldNames={['turnAngle']}>
-          <ChoiceField name="turnSign" label="Turn from the previous wall" appearance="chips" choices={TURN_CHOICES} />
+          <ChoiceField
+            name="turnSign"
+            label="Turn from the previous wall"
+            appearance="chips"
+            choices={TURN_CHOICES}
+          />
           {Boolean(turnSign) && <DecimalField name="turnAngle" label="Turn by" suffix="degrees" />}
         </MoreSection>
       ) : (
         <>
-          <SelectField name="parentSectionId" label="Attaches to the top of" choices={[{ value: null, label: 'Automatic' }, ...parentChoices]} />
+          <SelectField
+            name="parentSectionId"
+            label="Attaches to the top of"
+            choices={[{ value: null, label: 'Automatic' }, ...parentChoices]}
+          />
           <DecimalField name="pitchAngle" label="Pitch" suffix="degrees" hint="0 is level." />
           <ChoiceField name="pitchSign" label="From that edge, the roof" choices={SLOPE_CHOICES} />
         </>

@@ -31,16 +31,29 @@ export function SectionHeader({ job, section, panels, selection }: Props): React
           {name}
         </Text>
         <Text variant="caption">
-          {joinDetails([formatCount(panels.length, 'panel'), estimatedCount > 0 && `${estimatedCount} estimated`])}
+          {joinDetails([
+            formatCount(panels.length, 'panel'),
+            estimatedCount > 0 && `${estimatedCount} estimated`,
+          ])}
         </Text>
       </View>
       {selection.selectedIds ? (
         <View style={styles.actions}>
-          <Button label={selectLabel} accessibilityLabel={`${selectLabel} ${name}`} variant="text" isCompact onPress={() => selection.togglePanels(panels)} />
+          <Button
+            label={selectLabel}
+            accessibilityLabel={`${selectLabel} ${name}`}
+            variant="text"
+            isCompact
+            onPress={() => selection.togglePanels(panels)}
+          />
         </View>
       ) : (
         <View style={[styles.actions, styles.iconActions]}>
-          <IconButton icon={Plus} label={`Add panel to ${name}`} onPress={() => navigation.navigate('PanelEditor', { projectId, sectionId })} />
+          <IconButton
+            icon={Plus}
+            label={`Add panel to ${name}`}
+            onPress={() => navigation.navigate('PanelEditor', { projectId, sectionId })}
+          />
           <IconButton icon={Ellipsis} label={`${name} menu`} onPress={openMenu} />
         </View>
       )}
@@ -49,7 +62,13 @@ export function SectionHeader({ job, section, panels, selection }: Props): React
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
   actions: { flexDirection: 'row', marginVertical: -SPACING.md },
   iconActions: { marginRight: -SPACING.md },
 });

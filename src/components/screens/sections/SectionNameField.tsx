@@ -14,7 +14,11 @@ export function SectionNameField({ sections }: { sections: Section[] }): ReactEl
       <TextField name="name" label="Section name" selectTextOnFocus />
       <ChipRow label="Common names" isScrollable>
         {suggestWallNames(sections).map((name) => (
-          <Chip key={name} label={name} onPress={() => setValue('name', name, { shouldDirty: true, shouldValidate: true })} />
+          <Chip
+            key={name}
+            label={name}
+            onPress={() => setValue('name', name, { shouldDirty: true, shouldValidate: true })}
+          />
         ))}
       </ChipRow>
     </Column>

@@ -23,7 +23,10 @@ export function useSectionMenu(job: Job, section: Section, panelCount: number): 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: `Delete ${name}?`,
-      message: panelCount === 0 ? 'It has no panels.' : `Its ${formatCount(panelCount, 'panel')} and any photos will be lost.`,
+      message:
+        panelCount === 0
+          ? 'It has no panels.'
+          : `Its ${formatCount(panelCount, 'panel')} and any photos will be lost.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -35,10 +38,21 @@ export function useSectionMenu(job: Job, section: Section, panelCount: number): 
       {
         label: 'Rename or position',
         icon: Pencil,
-        onSelect: () => showDialog((closeDialog) => <SectionDialog job={job} section={section} onClose={closeDialog} />),
+        onSelect: () =>
+          showDialog((closeDialog) => (
+            <SectionDialog job={job} section={section} onClose={closeDialog} />
+          )),
       },
-      panelCount > 1 && { label: 'Reorder panels', icon: ArrowUpDown, onSelect: () => navigation.navigate('Reorder', { projectId, sectionId }) },
-      { label: 'Duplicate section', icon: Copy, onSelect: () => reportFailure(runDuplicateSection(projectId, sectionId)) },
+      panelCount > 1 && {
+        label: 'Reorder panels',
+        icon: ArrowUpDown,
+        onSelect: () => navigation.navigate('Reorder', { projectId, sectionId }),
+      },
+      {
+        label: 'Duplicate section',
+        icon: Copy,
+        onSelect: () => reportFailure(runDuplicateSection(projectId, sectionId)),
+      },
       { label: 'Delete section', icon: Trash2, isDestructive: true, onSelect: confirmDeletion },
     ]);
 }

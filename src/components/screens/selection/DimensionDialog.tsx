@@ -16,12 +16,25 @@ type Props = {
   onClose: () => void;
 };
 
-export function DimensionDialog({ title, dimension, unitSystem, onSave, onClose }: Props): ReactElement {
+export function DimensionDialog({
+  title,
+  dimension,
+  unitSystem,
+  onSave,
+  onClose,
+}: Props): ReactElement {
   const locale = useLocale();
-  const schema = z.object({ lengthUm: createLengthInput({ noun: `a ${dimension}`, unitSystem, locale }) });
+  const schema = z.object({
+    lengthUm: createLengthInput({ noun: `a ${dimension}`, unitSystem, locale }),
+  });
   const form = useDraftForm(schema, { lengthUm: EMPTY_LENGTH_INPUT });
   return (
-    <FormDialog title={title} form={form} onSave={({ lengthUm }) => onSave(lengthUm)} onClose={onClose}>
+    <FormDialog
+      title={title}
+      form={form}
+      onSave={({ lengthUm }) => onSave(lengthUm)}
+      onClose={onClose}
+    >
       <LengthField name="lengthUm" label={`New ${dimension}`} unitSystem={unitSystem} autoFocus />
     </FormDialog>
   );

@@ -18,7 +18,14 @@ export function SelectionBar({ job, selection, applyEdit }: Props): ReactElement
   const actions = useSelectionActions(job, panels, applyEdit);
   useBackButtonPress(selection.stopSelecting, useIsFocused());
   const buttons = actions.map(({ label, onSelect }) => (
-    <Button key={label} label={label} variant="tonal" isCompact isDisabled={panels.length === 0} onPress={onSelect} />
+    <Button
+      key={label}
+      label={label}
+      variant="tonal"
+      isCompact
+      isDisabled={panels.length === 0}
+      onPress={onSelect}
+    />
   ));
   return (
     <>

@@ -1,6 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
-import { editPanels, undoPanelEdit, type UndoRecord } from '../../../state/actions/panels/editPanels';
+import {
+  editPanels,
+  undoPanelEdit,
+  type UndoRecord,
+} from '../../../state/actions/panels/editPanels';
 import { useAction } from '../../../state/hooks/useAction';
 import { formatCount } from '../../../utils/format/formatCount';
 import type { Panel } from '../../../utils/model/panel';
@@ -19,7 +23,10 @@ function describeEdit({ undoRecord, skippedCount }: AppliedEdit): string {
 }
 
 /** Applies bulk edits, and offers Undo for the last one while the screen stays focused. */
-export function useBulkEdit(projectId: string): { applyEdit: ApplyBulkEdit; undoNotice: ReactElement | null } {
+export function useBulkEdit(projectId: string): {
+  applyEdit: ApplyBulkEdit;
+  undoNotice: ReactElement | null;
+} {
   const runEditPanels = useAction(editPanels);
   const runUndoPanelEdit = useAction(undoPanelEdit);
   const { reportFailure } = useDialogs();

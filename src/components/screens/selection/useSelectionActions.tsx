@@ -2,7 +2,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { movePanels } from '../../../state/actions/panels/movePanels';
 import { useAction } from '../../../state/hooks/useAction';
 import { formatCount } from '../../../utils/format/formatCount';
-import { DAMAGE_LABELS, PANEL_ACTION_LABELS, PANEL_TYPE_LABELS } from '../../../utils/format/labels';
+import {
+  DAMAGE_LABELS,
+  PANEL_ACTION_LABELS,
+  PANEL_TYPE_LABELS,
+} from '../../../utils/format/labels';
 import { listSelectableMaterials } from '../../../utils/materials/selectMaterials';
 import type { Job } from '../../../utils/model/job';
 import type { MaterialKind } from '../../../utils/model/material';
@@ -17,7 +21,11 @@ import { DimensionDialog } from './DimensionDialog';
 import type { ApplyBulkEdit } from './useBulkEdit';
 
 /** What select mode can do to `panels`. */
-export function useSelectionActions(job: Job, panels: Panel[], applyEdit: ApplyBulkEdit): MenuItem[] {
+export function useSelectionActions(
+  job: Job,
+  panels: Panel[],
+  applyEdit: ApplyBulkEdit,
+): MenuItem[] {
   const { project, business, sections } = job;
   const { showMenu, showDialog, reportFailure } = useDialogs();
   const openMaterialDialog = useMaterialDialog(project.units, business.currency);
@@ -29,8 +37,16 @@ export function useSelectionActions(job: Job, panels: Panel[], applyEdit: ApplyB
     void reportFailure(applyEdit(panels, { [field]: value }));
   }
 
-  function showFieldMenu(noun: string, field: keyof PanelChanges, choices: Choice<string>[], lastItem?: MenuItem): void {
-    const items = choices.map(({ value, label }) => ({ label, onSelect: () => setField(field, value) }));
+  function showFieldMenu(
+    noun: string,
+    field: keyof PanelChanges,
+    choices: Choice<string>[],
+    lastItem?: MenuItem,
+  ): void {
+    const items = choices.map(({ value, label }) => ({
+      label,
+      onSelect: () => setField(field, value),
+    }));
     void showMenu(`Set the ${noun} of ${countText}`, [...items, lastItem ?? false]);
   }
 
@@ -60,18 +76,30 @@ export function useSelectionActions(job: Job, panels: Panel[], applyEdit: ApplyB
 
   function showSectionMenu(): void {
     const panelIds = panels.map(({ id }) => id);
-    const items = sections.map(({ id, name }) => ({ label: name, onSelect: () => reportFailure(runMovePanels(project.id, panelIds, id)) }));
+    const items = sections.map(({ id, name }) => ({
+      label: name,
+      onSelect: () => reportFailure(runMovePanels(project.id, panelIds, id)),
+    }));
     void showMenu(`Move ${countText} to`, items);
   }
 
   const moreItems: MenuItem[] = [
-    { label: 'Set panel type', onSelect: () => showFieldMenu('type', 'panelType', listChoices(PANEL_TYPE_LABELS)) },
+    {
+      label: 'Set panel type',
+      onSelect: () => showFieldMenu('type', 'panelType', listChoices(PANEL_TYPE_LABELS)),
+    },
     { label: 'Confirm estimated sizes', onSelect: () => setField('dimensionSource', 'measured') },
     { label: 'Move to section', onSelect: showSectionMenu },
   ];
   return [
-    { label: 'Damage', onSelect: () => showFieldMenu('damage', 'damage', listChoices(DAMAGE_LABELS)) },
-    { label: 'Action', onSelect: () => showFieldMenu('action', 'action', listChoices(PANEL_ACTION_LABELS)) },
+    {
+      label: 'Damage',
+      onSelect: () => showFieldMenu('damage', 'damage', listChoices(DAMAGE_LABELS)),
+    },
+    {
+      label: 'Action',
+      onSelect: () => showFieldMenu('action', 'action', listChoices(PANEL_ACTION_LABELS)),
+    },
     { label: 'Mesh', onSelect: () => showMaterialMenu('mesh') },
     { label: 'Spline', onSelect: () => showMaterialMenu('spline') },
     { label: 'Width', onSelect: () => showDimensionDialog('width') },

@@ -8,8 +8,9 @@ export function AboutCard(): ReactElement {
     <Card title="About">
       <Text>{`${appConfig.expo.name} ${appConfig.expo.version}`}</Text>
       <Text variant="caption">
-        CageTally has no account, collects no data and never uses the internet. Your jobs leave this phone only in
-        the quotes and backups that you share, and on an iPhone in your own iCloud backup.
+        CageTally has no account, collects no data and never uses the internet. Your jobs leave this
+        phone only in the quotes and backups that you share, and on an iPhone in your own iCloud
+        backup.
       </Text>
     </Card>
   );

@@ -14,12 +14,27 @@ export function BusinessDetailsScreen(): ReactElement {
   return (
     <QueryView query={useBusiness()}>
       {(business) => (
-        <EditScreen schema={businessDetailsDraftSchema} initialDraft={business} onSave={runUpdateBusiness}>
+        <EditScreen
+          schema={businessDetailsDraftSchema}
+          initialDraft={business}
+          onSave={runUpdateBusiness}
+        >
           <Text variant="caption">These print at the top of your quotes.</Text>
-          <TextField name="name" label="Business name" autoCapitalize="words" nextFieldName="address" />
+          <TextField
+            name="name"
+            label="Business name"
+            autoCapitalize="words"
+            nextFieldName="address"
+          />
           <TextField name="address" label="Address" autoCapitalize="words" nextFieldName="phone" />
           <ContactFields nextFieldName="licenseNumber" />
-          <TextField name="licenseNumber" label="License no." autoCapitalize="characters" autoCorrect={false} nextFieldName="taxNumber" />
+          <TextField
+            name="licenseNumber"
+            label="License no."
+            autoCapitalize="characters"
+            autoCorrect={false}
+            nextFieldName="taxNumber"
+          />
           <TextField
             name="taxNumber"
             label="Tax number"

@@ -23,7 +23,9 @@ export function BusinessSettings({ business }: { business: Business }): ReactEle
         <ListRow
           icon={Store}
           title="Business details"
-          detail={joinDetails([business.name, business.phone]) || 'Add your name, license and phone'}
+          detail={
+            joinDetails([business.name, business.phone]) || 'Add your name, license and phone'
+          }
           onPress={() => navigation.navigate('BusinessDetails')}
         />
         <ListRow
@@ -35,7 +37,11 @@ export function BusinessSettings({ business }: { business: Business }): ReactEle
         <ListRow
           icon={Ruler}
           title="Units and currency"
-          detail={joinDetails([UNIT_SYSTEM_LABELS[business.defaultUnits], business.currency, `${overlap} overlap`])}
+          detail={joinDetails([
+            UNIT_SYSTEM_LABELS[business.defaultUnits],
+            business.currency,
+            `${overlap} overlap`,
+          ])}
           onPress={() => navigation.navigate('UnitsAndCurrency')}
         />
         <ListRow

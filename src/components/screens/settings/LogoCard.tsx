@@ -42,13 +42,26 @@ export function LogoCard({ logoPath }: { logoPath: string | null }): ReactElemen
         </View>
       )}
       <FillRow>
-        <Button label={logoPath ? 'Change logo' : 'Choose logo'} variant="tonal" isCompact isBusy={isRunning} onPress={() => runTask(pickLogo)} />
-        {logoPath && <Button label="Remove logo" variant="outlined" isCompact onPress={confirmRemoval} />}
+        <Button
+          label={logoPath ? 'Change logo' : 'Choose logo'}
+          variant="tonal"
+          isCompact
+          isBusy={isRunning}
+          onPress={() => runTask(pickLogo)}
+        />
+        {logoPath && (
+          <Button label="Remove logo" variant="outlined" isCompact onPress={confirmRemoval} />
+        )}
       </FillRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  paper: { height: 88, borderRadius: RADIUS.control, overflow: 'hidden', backgroundColor: PAPER_COLORS.paper },
+  paper: {
+    height: 88,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+    backgroundColor: PAPER_COLORS.paper,
+  },
 });

@@ -12,8 +12,17 @@ export function QuoteWordingScreen(): ReactElement {
   return (
     <QueryView query={useBusiness()}>
       {(business) => (
-        <EditScreen schema={quoteWordingDraftSchema} initialDraft={business} onSave={runUpdateBusiness}>
-          <TextField name="termsText" label="Quote terms" hint="Printed at the end of every new quote." multiline />
+        <EditScreen
+          schema={quoteWordingDraftSchema}
+          initialDraft={business}
+          onSave={runUpdateBusiness}
+        >
+          <TextField
+            name="termsText"
+            label="Quote terms"
+            hint="Printed at the end of every new quote."
+            multiline
+          />
           <TextField
             name="signatureNotice"
             label="Notice beside the signature"

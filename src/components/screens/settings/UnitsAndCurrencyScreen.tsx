@@ -5,7 +5,11 @@ import { useBusiness } from '../../../state/hooks/useBusiness';
 import { useLocale } from '../../../state/hooks/useServices';
 import { UNIT_SYSTEM_LABELS } from '../../../utils/format/labels';
 import type { Business } from '../../../utils/model/business';
-import { createUnitSettingsDraft, createUnitSettingsDraftSchema, type UnitSettings } from '../../../utils/settings/businessDrafts';
+import {
+  createUnitSettingsDraft,
+  createUnitSettingsDraftSchema,
+  type UnitSettings,
+} from '../../../utils/settings/businessDrafts';
 import { useDialogs } from '../../dialogs/useDialogs';
 import { ChoiceField } from '../../forms/ChoiceField';
 import { EditScreen } from '../../forms/EditScreen';
@@ -35,7 +39,11 @@ function UnitsAndCurrencyForm({ business }: { business: Business }): ReactElemen
       confirmSave={confirmCurrencyChange}
       onSave={runUpdateBusiness}
     >
-      <ChoiceField name="defaultUnits" label="Units for new projects" choices={listChoices(UNIT_SYSTEM_LABELS)} />
+      <ChoiceField
+        name="defaultUnits"
+        label="Units for new projects"
+        choices={listChoices(UNIT_SYSTEM_LABELS)}
+      />
       <TextField
         name="currency"
         label="Currency"
@@ -56,5 +64,9 @@ function UnitsAndCurrencyForm({ business }: { business: Business }): ReactElemen
 }
 
 export function UnitsAndCurrencyScreen(): ReactElement {
-  return <QueryView query={useBusiness()}>{(business) => <UnitsAndCurrencyForm business={business} />}</QueryView>;
+  return (
+    <QueryView query={useBusiness()}>
+      {(business) => <UnitsAndCurrencyForm business={business} />}
+    </QueryView>
+  );
 }

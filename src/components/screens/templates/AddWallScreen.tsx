@@ -15,9 +15,19 @@ export function AddWallScreen({ route }: ScreenProps<'AddWall'>): ReactElement {
   return (
     <QueryView query={useJob(route.params.projectId)}>
       {(job) => (
-        <PlanForm job={job} createSchema={createWallDraftSchema} createDraft={(context) => createWallDraft(job.sections, context)}>
+        <PlanForm
+          job={job}
+          createSchema={createWallDraftSchema}
+          createDraft={(context) => createWallDraft(job.sections, context)}
+        >
           <FillRow minimumItemWidth={170}>
-            <LengthField name="bayWidthUm" label="Bay width" unitSystem={job.project.units} nextFieldName="heightUm" autoFocus />
+            <LengthField
+              name="bayWidthUm"
+              label="Bay width"
+              unitSystem={job.project.units}
+              nextFieldName="heightUm"
+              autoFocus
+            />
             <LengthField name="heightUm" label="Wall height" unitSystem={job.project.units} />
           </FillRow>
           <CountField name="bayCount" label="Bays" />

@@ -9,7 +9,14 @@ export function ChairRailFields({ unitSystem }: { unitSystem: UnitSystem }): Rea
   return (
     <>
       <SwitchField name="hasChairRail" label="Chair rail" />
-      {hasChairRail && <LengthField name="chairRailUm" label="Chair rail height" unitSystem={unitSystem} isPrefilled />}
+      {hasChairRail && (
+        <LengthField
+          name="chairRailUm"
+          label="Chair rail height"
+          unitSystem={unitSystem}
+          isPrefilled
+        />
+      )}
     </>
   );
 }

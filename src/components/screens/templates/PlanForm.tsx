@@ -18,10 +18,19 @@ type Props<Draft> = {
 };
 
 /** A form that generates sections, under a live drawing of them. */
-export function PlanForm<Draft extends FieldValues>({ job, createSchema, createDraft, children }: Props<Draft>): ReactElement {
+export function PlanForm<Draft extends FieldValues>({
+  job,
+  createSchema,
+  createDraft,
+  children,
+}: Props<Draft>): ReactElement {
   const { project, panels } = job;
   const runAddSectionPlans = useAction(addSectionPlans);
-  const context = { unitSystem: project.units, locale: useLocale(), existingPanelCount: panels.length };
+  const context = {
+    unitSystem: project.units,
+    locale: useLocale(),
+    existingPanelCount: panels.length,
+  };
   const schema = createSchema(context);
   return (
     <EditScreen

@@ -26,12 +26,21 @@ function Wireframe({ drawing, height }: { drawing: PlanDrawing; height: number }
   const { colors } = useTheme();
   const { bounds, polygons } = drawing;
   const pixelSize = Math.max(bounds.width / DRAWING_WIDTH, bounds.height / height);
-  const viewBox = [bounds.x - pixelSize, bounds.y - pixelSize, bounds.width + 2 * pixelSize, bounds.height + 2 * pixelSize];
+  const viewBox = [
+    bounds.x - pixelSize,
+    bounds.y - pixelSize,
+    bounds.width + 2 * pixelSize,
+    bounds.height + 2 * pixelSize,
+  ];
   return (
     <Svg aria-hidden width={DRAWING_WIDTH} height={height} viewBox={viewBox.join(' ')}>
       <G stroke={colors.primary} strokeWidth={pixelSize} strokeLinejoin="round">
         <Path d={formatPath(polygons)} fill="none" />
-        <Path d={formatPath(polygons.filter(({ isDoor }) => isDoor))} fill={colors.primary} fillOpacity={0.5} />
+        <Path
+          d={formatPath(polygons.filter(({ isDoor }) => isDoor))}
+          fill={colors.primary}
+          fillOpacity={0.5}
+        />
       </G>
     </Svg>
   );
@@ -46,13 +55,20 @@ export function PlanPreview({ project, schema }: Props): ReactElement {
   const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   const plans = schema.safeParse(useWatch()).data;
   const panels = plans?.flatMap((plan) => plan.panels) ?? [];
-  const frameStyle = { minHeight: height + 2 * SPACING.xl, backgroundColor: colors.surface, borderColor: colors.border };
+  const frameStyle = {
+    minHeight: height + 2 * SPACING.xl,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+  };
   return (
     <View style={[styles.frame, frameStyle]}>
       {plans && <Wireframe drawing={buildPlanDrawing(project, plans)} height={height} />}
       <Text variant="caption">
         {plans
-          ? joinDetails([formatCount(panels.length, 'panel'), formatArea(sumPanelAreas(panels), project.units, locale)])
+          ? joinDetails([
+              formatCount(panels.length, 'panel'),
+              formatArea(sumPanelAreas(panels), project.units, locale),
+            ])
           : 'Enter the sizes to see a drawing.'}
       </Text>
     </View>
@@ -60,5 +76,11 @@ export function PlanPreview({ project, schema }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, padding: SPACING.sm, borderBottomWidth: 1 },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.sm,
+    borderBottomWidth: 1,
+  },
 });

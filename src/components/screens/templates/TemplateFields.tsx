@@ -3,7 +3,13 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import type { UnitSystem } from '../../../utils/model/fields';
 import { suggestBayCount } from '../../../utils/templates/templateDefaults';
 import type { TemplateDraft } from '../../../utils/templates/templateDraft';
-import { hasDepth, hasRise, MAX_DOOR_COUNT, MAX_WALL_COUNT, TEMPLATE_KIND_LABELS } from '../../../utils/templates/TemplateInput';
+import {
+  hasDepth,
+  hasRise,
+  MAX_DOOR_COUNT,
+  MAX_WALL_COUNT,
+  TEMPLATE_KIND_LABELS,
+} from '../../../utils/templates/TemplateInput';
 import { type LengthInput, parseLength } from '../../../utils/units/parseLength';
 import { ChoiceField } from '../../forms/ChoiceField';
 import { CountField } from '../../forms/CountField';
@@ -16,7 +22,10 @@ import { ChairRailFields } from './ChairRailFields';
 type BayCountName = 'lengthBayCount' | 'depthBayCount';
 
 function listCountChoices(minimum: number, maximum: number): Choice<number>[] {
-  return Array.from({ length: maximum - minimum + 1 }, (_, index) => ({ value: minimum + index, label: String(minimum + index) }));
+  return Array.from({ length: maximum - minimum + 1 }, (_, index) => ({
+    value: minimum + index,
+    label: String(minimum + index),
+  }));
 }
 
 export function TemplateFields({ unitSystem }: { unitSystem: UnitSystem }): ReactElement {
@@ -29,17 +38,35 @@ export function TemplateFields({ unitSystem }: { unitSystem: UnitSystem }): Reac
   /** A bay count follows its length until the user sets it. */
   function updateBayCount(name: BayCountName, length: LengthInput): void {
     const result = parseLength(length, unitSystem);
-    if (!editedCounts[name] && 'lengthUm' in result) setValue(name, String(suggestBayCount(result.lengthUm)));
+    if (!editedCounts[name] && 'lengthUm' in result)
+      setValue(name, String(suggestBayCount(result.lengthUm)));
   }
 
   function renderBayCount(name: BayCountName, label: string): ReactElement {
-    return <CountField name={name} label={label} onChange={() => setEditedCounts({ ...editedCounts, [name]: true })} />;
+    return (
+      <CountField
+        name={name}
+        label={label}
+        onChange={() => setEditedCounts({ ...editedCounts, [name]: true })}
+      />
+    );
   }
 
   return (
     <>
-      <ChoiceField name="kind" label="Enclosure shape" isLabelHidden choices={listChoices(TEMPLATE_KIND_LABELS)} />
-      {kind === 'lanai' && <ChoiceField name="wallCount" label="Screened walls" choices={listCountChoices(1, MAX_WALL_COUNT)} />}
+      <ChoiceField
+        name="kind"
+        label="Enclosure shape"
+        isLabelHidden
+        choices={listChoices(TEMPLATE_KIND_LABELS)}
+      />
+      {kind === 'lanai' && (
+        <ChoiceField
+          name="wallCount"
+          label="Screened walls"
+          choices={listCountChoices(1, MAX_WALL_COUNT)}
+        />
+      )}
       <FillRow minimumItemWidth={170}>
         <LengthField
           name="lengthUm"
@@ -60,14 +87,24 @@ export function TemplateFields({ unitSystem }: { unitSystem: UnitSystem }): Reac
         )}
       </FillRow>
       <FillRow minimumItemWidth={170}>
-        <LengthField name="wallHeightUm" label="Wall height" unitSystem={unitSystem} nextFieldName={isRiseShown ? 'riseUm' : undefined} isPrefilled />
-        {isRiseShown && <LengthField name="riseUm" label="Roof rise" unitSystem={unitSystem} isPrefilled />}
+        <LengthField
+          name="wallHeightUm"
+          label="Wall height"
+          unitSystem={unitSystem}
+          nextFieldName={isRiseShown ? 'riseUm' : undefined}
+          isPrefilled
+        />
+        {isRiseShown && (
+          <LengthField name="riseUm" label="Roof rise" unitSystem={unitSystem} isPrefilled />
+        )}
       </FillRow>
       {renderBayCount('lengthBayCount', 'Bays along the length')}
       {isDepthShown && renderBayCount('depthBayCount', 'Bays along the depth')}
       <ChoiceField name="doorCount" label="Doors" choices={listCountChoices(0, MAX_DOOR_COUNT)} />
       <ChairRailFields unitSystem={unitSystem} />
-      <Text variant="caption">Panel sizes are worked out from these, and show as estimated until you edit or confirm them.</Text>
+      <Text variant="caption">
+        Panel sizes are worked out from these, and show as estimated until you edit or confirm them.
+      </Text>
     </>
   );
 }

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useJob } from '../../../state/hooks/useJob';
 import { buildTemplate } from '../../../utils/templates/buildTemplate';
-import { createTemplateDraft, createTemplateDraftSchema } from '../../../utils/templates/templateDraft';
+import {
+  createTemplateDraft,
+  createTemplateDraftSchema,
+} from '../../../utils/templates/templateDraft';
 import type { ScreenProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/QueryView';
 import { PlanForm } from './PlanForm';

@@ -6,9 +6,18 @@ import { updateBusiness } from './updateBusiness';
 
 const LOGO_LONG_EDGE_PX = 600;
 
-async function resizeLogo({ imageProcessor }: Dependencies, sourcePath: string, outputPath: string): Promise<void> {
+async function resizeLogo(
+  { imageProcessor }: Dependencies,
+  sourcePath: string,
+  outputPath: string,
+): Promise<void> {
   try {
-    await imageProcessor.resizeImage({ sourcePath, outputPath, maxLongEdgePx: LOGO_LONG_EDGE_PX, encoding: { format: 'png' } });
+    await imageProcessor.resizeImage({
+      sourcePath,
+      outputPath,
+      maxLongEdgePx: LOGO_LONG_EDGE_PX,
+      encoding: { format: 'png' },
+    });
   } catch (cause) {
     throw new UserFacingError('That image could not be read. Choose another one.', { cause });
   }

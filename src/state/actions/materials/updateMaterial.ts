@@ -9,5 +9,7 @@ export async function updateMaterial(
   materialId: string,
   changes: MaterialDetails | Pick<Material, 'isArchived'>,
 ): Promise<void> {
-  await database.runTransaction((executor) => updateRow(executor, tables.materials, materialId, changes));
+  await database.runTransaction((executor) =>
+    updateRow(executor, tables.materials, materialId, changes),
+  );
 }

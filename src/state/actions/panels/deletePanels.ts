@@ -6,7 +6,11 @@ import { changeStoredFiles } from '../../files/storedFiles';
 import type { Dependencies } from '../../services/Dependencies';
 import { runProjectTransaction } from '../projects/runProjectTransaction';
 
-export function deletePanels(dependencies: Dependencies, projectId: string, panelIds: string[]): Promise<void> {
+export function deletePanels(
+  dependencies: Dependencies,
+  projectId: string,
+  panelIds: string[],
+): Promise<void> {
   return changeStoredFiles(dependencies, () =>
     runProjectTransaction(dependencies, projectId, async (executor) => {
       const panels = await listProjectPanels(executor, projectId);

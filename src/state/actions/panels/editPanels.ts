@@ -1,5 +1,10 @@
 import type { Panel } from '../../../utils/model/panel';
-import { type BulkEdit, getBulkChanges, getInverseChanges, type PanelChanges } from '../../../utils/panels/bulkEdit';
+import {
+  type BulkEdit,
+  getBulkChanges,
+  getInverseChanges,
+  type PanelChanges,
+} from '../../../utils/panels/bulkEdit';
 import { listProjectPanels } from '../../database/repositories/jobRepository';
 import { upsertRows } from '../../database/rows';
 import { tables } from '../../database/tables';
@@ -28,11 +33,22 @@ function changePanels(
   });
 }
 
-export function editPanels(dependencies: Dependencies, projectId: string, panelIds: string[], edit: BulkEdit): Promise<UndoRecord> {
+export function editPanels(
+  dependencies: Dependencies,
+  projectId: string,
+  panelIds: string[],
+  edit: BulkEdit,
+): Promise<UndoRecord> {
   const selectedIds = new Set(panelIds);
-  return changePanels(dependencies, projectId, (panel) => (selectedIds.has(panel.id) ? getBulkChanges(panel, edit) : null));
+  return changePanels(dependencies, projectId, (panel) =>
+    selectedIds.has(panel.id) ? getBulkChanges(panel, edit) : null,
+  );
 }
 
-export async function undoPanelEdit(dependencies: Dependencies, projectId: string, undoRecord: UndoRecord): Promise<void> {
+export async function undoPanelEdit(
+  dependencies: Dependencies,
+  projectId: string,
+  undoRecord: UndoRecord,
+): Promise<void> {
   await changePanels(dependencies, projectId, (panel) => undoRecord.get(panel.id) ?? null);
 }

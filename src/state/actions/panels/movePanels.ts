@@ -8,7 +8,12 @@ import type { Dependencies } from '../../services/Dependencies';
 import { runProjectTransaction } from '../projects/runProjectTransaction';
 
 /** Appends the panels to `sectionId`. Those that shared a bay still do. */
-export function movePanels(dependencies: Dependencies, projectId: string, panelIds: string[], sectionId: string): Promise<void> {
+export function movePanels(
+  dependencies: Dependencies,
+  projectId: string,
+  panelIds: string[],
+  sectionId: string,
+): Promise<void> {
   const selectedIds = new Set(panelIds);
   return runProjectTransaction(dependencies, projectId, async (executor) => {
     const panels = await listProjectPanels(executor, projectId);
@@ -18,6 +23,9 @@ export function movePanels(dependencies: Dependencies, projectId: string, panelI
       .map((bay) => bay.filter(({ id }) => selectedIds.has(id)))
       .flatMap((bay) => bay.map((panel, index) => ({ ...panel, isStacked: index > 0 })))
       .map((panel, index) => ({ ...panel, sectionId, sortOrder: firstSortOrder + index }));
-    await upsertRows(executor, tables.panels, [...listUnstackedPanels(outsidePanels, panelIds), ...movedPanels]);
+    await upsertRows(executor, tables.panels, [
+      ...listUnstackedPanels(outsidePanels, panelIds),
+      ...movedPanels,
+    ]);
   });
 }

@@ -18,7 +18,12 @@ import { runProjectTransaction } from '../projects/runProjectTransaction';
 
 type SavedPanels = [Panel, ...Panel[]];
 
-function buildPanels(entry: PanelEntry, section: Section, projectPanels: Panel[], createId: () => string): SavedPanels {
+function buildPanels(
+  entry: PanelEntry,
+  section: Section,
+  projectPanels: Panel[],
+  createId: () => string,
+): SavedPanels {
   const sectionPanels = projectPanels.filter((panel) => panel.sectionId === section.id);
   const storedPanel = sectionPanels.find((panel) => panel.id === entry.panelId);
   const createLabel = createLabelGenerator(section, projectPanels);
@@ -38,7 +43,11 @@ function buildPanels(entry: PanelEntry, section: Section, projectPanels: Panel[]
   return [firstPanel, ...copies];
 }
 
-function commitEntry(dependencies: Dependencies, projectId: string, entry: PanelEntry): Promise<SavedPanels> {
+function commitEntry(
+  dependencies: Dependencies,
+  projectId: string,
+  entry: PanelEntry,
+): Promise<SavedPanels> {
   const { createId } = dependencies;
   return runProjectTransaction(dependencies, projectId, async (executor) => {
     const projectPanels = await listProjectPanels(executor, projectId);
@@ -46,9 +55,21 @@ function commitEntry(dependencies: Dependencies, projectId: string, entry: Panel
 
     const section = entry.sectionId
       ? await getRow(executor, tables.sections, entry.sectionId)
-      : await appendSection(executor, { ...PLAIN_WALL_PLACEMENT, id: createId(), projectId, name: FIRST_SECTION_NAME });
-    const movedPanel = projectPanels.find(({ id, sectionId }) => id === entry.panelId && sectionId !== section.id);
-    if (movedPanel) await upsertRows(executor, tables.panels, listUnstackedPanels(projectPanels, [movedPanel.id]));
+      : await appendSection(executor, {
+          ...PLAIN_WALL_PLACEMENT,
+          id: createId(),
+          projectId,
+          name: FIRST_SECTION_NAME,
+        });
+    const movedPanel = projectPanels.find(
+      ({ id, sectionId }) => id === entry.panelId && sectionId !== section.id,
+    );
+    if (movedPanel)
+      await upsertRows(
+        executor,
+        tables.panels,
+        listUnstackedPanels(projectPanels, [movedPanel.id]),
+      );
 
     const panels = buildPanels(entry, section, projectPanels, createId);
     await upsertRows(executor, tables.panels, panels);
@@ -67,15 +88,25 @@ async function storePhoto(dependencies: Dependencies, photo: PhotoDraft): Promis
   };
 }
 
-async function hasFileChanges({ database }: Dependencies, { panelId, photos }: PanelEntry): Promise<boolean> {
+async function hasFileChanges(
+  { database }: Dependencies,
+  { panelId, photos }: PanelEntry,
+): Promise<boolean> {
   if (photos.some((photo) => !photo.isStored)) return true;
-  return photos.length < (await database.runRead((executor) => countPanelPhotos(executor, panelId)));
+  return (
+    photos.length < (await database.runRead((executor) => countPanelPhotos(executor, panelId)))
+  );
 }
 
 /** Writes the panel, its identical copies and its photos in one transaction. */
-export async function savePanel(dependencies: Dependencies, projectId: string, entry: PanelEntry): Promise<SavedPanels> {
+export async function savePanel(
+  dependencies: Dependencies,
+  projectId: string,
+  entry: PanelEntry,
+): Promise<SavedPanels> {
   // The file cleanup lists every stored file, which most saves do not need.
-  if (!(await hasFileChanges(dependencies, entry))) return commitEntry(dependencies, projectId, entry);
+  if (!(await hasFileChanges(dependencies, entry)))
+    return commitEntry(dependencies, projectId, entry);
 
   return changeStoredFiles(dependencies, async () => {
     const photos: PhotoDraft[] = [];

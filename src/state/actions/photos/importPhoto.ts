@@ -6,7 +6,10 @@ const PHOTO_LONG_EDGE_PX = 2048;
 const THUMBNAIL_LONG_EDGE_PX = 360;
 const ENCODING = { format: 'jpeg', quality: 0.7 } as const;
 
-export async function discardPhotoDrafts(dependencies: Dependencies, photos: PhotoDraft[]): Promise<void> {
+export async function discardPhotoDrafts(
+  dependencies: Dependencies,
+  photos: PhotoDraft[],
+): Promise<void> {
   for (const photo of photos.filter(({ isStored }) => !isStored)) {
     await deleteTemporaryPath(dependencies, photo.filePath);
     await deleteTemporaryPath(dependencies, photo.thumbnailPath);
@@ -14,7 +17,10 @@ export async function discardPhotoDrafts(dependencies: Dependencies, photos: Pho
 }
 
 /** Resizes a captured or picked image and deletes it. Resolves with null when that fails. */
-export async function importPhoto(dependencies: Dependencies, sourcePath: string): Promise<PhotoDraft | null> {
+export async function importPhoto(
+  dependencies: Dependencies,
+  sourcePath: string,
+): Promise<PhotoDraft | null> {
   const { imageProcessor, createId, clock } = dependencies;
   const photo: PhotoDraft = {
     id: createId(),
@@ -26,7 +32,12 @@ export async function importPhoto(dependencies: Dependencies, sourcePath: string
     caption: '',
   };
   try {
-    await imageProcessor.resizeImage({ sourcePath, outputPath: photo.filePath, maxLongEdgePx: PHOTO_LONG_EDGE_PX, encoding: ENCODING });
+    await imageProcessor.resizeImage({
+      sourcePath,
+      outputPath: photo.filePath,
+      maxLongEdgePx: PHOTO_LONG_EDGE_PX,
+      encoding: ENCODING,
+    });
     await imageProcessor.resizeImage({
       sourcePath: photo.filePath,
       outputPath: photo.thumbnailPath,

@@ -6,7 +6,10 @@ import { tables } from '../../database/tables';
 import type { Dependencies } from '../../services/Dependencies';
 
 /** Resolves with the new project's id. */
-export function createProject({ database, clock, createId }: Dependencies, details: ProjectDetails): Promise<string> {
+export function createProject(
+  { database, clock, createId }: Dependencies,
+  details: ProjectDetails,
+): Promise<string> {
   const createdAt = clock.getCurrentTime().toISOString();
   const project: Project = {
     ...details,

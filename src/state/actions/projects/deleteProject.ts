@@ -5,6 +5,8 @@ import type { Dependencies } from '../../services/Dependencies';
 
 export function deleteProject(dependencies: Dependencies, projectId: string): Promise<void> {
   return changeStoredFiles(dependencies, () =>
-    dependencies.database.runTransaction((executor) => deleteRows(executor, tables.projects, [projectId])),
+    dependencies.database.runTransaction((executor) =>
+      deleteRows(executor, tables.projects, [projectId]),
+    ),
   );
 }

@@ -10,5 +10,7 @@ export function reorderRows(
   tableName: 'sections' | 'panels',
   orderedIds: string[],
 ): Promise<void> {
-  return runProjectTransaction(dependencies, projectId, (executor) => updateSortOrders(executor, tables[tableName], orderedIds));
+  return runProjectTransaction(dependencies, projectId, (executor) =>
+    updateSortOrders(executor, tables[tableName], orderedIds),
+  );
 }

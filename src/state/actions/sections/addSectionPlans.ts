@@ -7,7 +7,11 @@ import { tables } from '../../database/tables';
 import type { Dependencies } from '../../services/Dependencies';
 import { runProjectTransaction } from '../projects/runProjectTransaction';
 
-export function addSectionPlans(dependencies: Dependencies, projectId: string, plans: SectionPlan[]): Promise<void> {
+export function addSectionPlans(
+  dependencies: Dependencies,
+  projectId: string,
+  plans: SectionPlan[],
+): Promise<void> {
   return runProjectTransaction(dependencies, projectId, async (executor) => {
     const job = await getJob(executor, projectId);
     const { sections, panels } = instantiateSectionPlans(job, plans, dependencies.createId);

@@ -11,7 +11,11 @@ import { runProjectTransaction } from '../projects/runProjectTransaction';
 const COPY_SUFFIX = ' copy';
 
 /** Appends a copy of the section and its panels, with new labels and without photos. */
-export function duplicateSection(dependencies: Dependencies, projectId: string, sectionId: string): Promise<void> {
+export function duplicateSection(
+  dependencies: Dependencies,
+  projectId: string,
+  sectionId: string,
+): Promise<void> {
   const { createId } = dependencies;
   return runProjectTransaction(dependencies, projectId, async (executor) => {
     const projectPanels = await listProjectPanels(executor, projectId);
@@ -22,7 +26,12 @@ export function duplicateSection(dependencies: Dependencies, projectId: string, 
     const name = source.name.slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
     const section = await appendSection(executor, { ...source, id: createId(), name });
     const createLabel = createLabelGenerator(section, projectPanels);
-    const panels = sourcePanels.map((panel) => ({ ...panel, id: createId(), sectionId: section.id, label: createLabel() }));
+    const panels = sourcePanels.map((panel) => ({
+      ...panel,
+      id: createId(),
+      sectionId: section.id,
+      label: createLabel(),
+    }));
     await upsertRows(executor, tables.panels, panels);
   });
 }

@@ -59,7 +59,11 @@ export async function insertJob(
 }
 
 /** Sets the `sortOrder` of each row to its index in `orderedIds`. */
-export async function updateSortOrders(executor: Executor, table: Table<{ sortOrder: number }>, orderedIds: string[]): Promise<void> {
+export async function updateSortOrders(
+  executor: Executor,
+  table: Table<{ sortOrder: number }>,
+  orderedIds: string[],
+): Promise<void> {
   await executor.executeStatement(
     `UPDATE ${table.name} SET sortOrder = ordered.key
      FROM json_each(?) AS ordered WHERE ${table.name}.id = ordered.value`,

@@ -20,10 +20,19 @@ export async function replacePanelPhotos(
   photos: Omit<Photo, 'panelId' | 'sortOrder'>[],
 ): Promise<void> {
   await executor.executeStatement('DELETE FROM photos WHERE panelId = ?', [panelId]);
-  await upsertRows(executor, tables.photos, photos.map((photo, sortOrder) => ({ ...photo, panelId, sortOrder })));
+  await upsertRows(
+    executor,
+    tables.photos,
+    photos.map((photo, sortOrder) => ({ ...photo, panelId, sortOrder })),
+  );
 }
 
-export async function countPanelPhotos(executor: Executor, panelId: string | null): Promise<number> {
-  const rows = await executor.executeStatement('SELECT id FROM photos WHERE panelId = ?', [panelId]);
+export async function countPanelPhotos(
+  executor: Executor,
+  panelId: string | null,
+): Promise<number> {
+  const rows = await executor.executeStatement('SELECT id FROM photos WHERE panelId = ?', [
+    panelId,
+  ]);
   return rows.length;
 }
