@@ -4,10 +4,11 @@ import { materialSchema } from '../../../src/utils/model/material';
 import { panelSchema } from '../../../src/utils/model/panel';
 import { projectSchema } from '../../../src/utils/model/project';
 import { sectionSchema } from '../../../src/utils/model/section';
+import { listEstimateWarnings } from '../../../src/utils/notices/listEstimateWarnings';
 import { isDamaged } from '../../../src/utils/panels/panelState';
-import { listEstimateWarnings } from '../../../src/utils/pricing/listEstimateWarnings';
 import { buildSampleJob } from '../../../src/utils/sample/buildSampleJob';
 import { buildBusiness } from '../../support/builders';
+import { US_LOCALE } from '../../support/locales';
 import { createIdGenerator } from '../templates/templateInputs';
 
 describe.each([
@@ -61,7 +62,11 @@ describe.each([
   });
 
   test('has no estimate warning', () => {
-    expect(listEstimateWarnings(job)).toEqual([]);
+    expect(listEstimateWarnings(job, US_LOCALE)).toMatchObject({
+      missingMaterials: [],
+      missingLabor: [],
+      advisories: [],
+    });
   });
 
   test('has no piece that is wider than the roll', () => {

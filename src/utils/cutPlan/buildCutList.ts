@@ -3,19 +3,11 @@ import { addPercentage } from '../decimal/arithmetic';
 import type { Job } from '../model/job';
 import type { Material } from '../model/material';
 import type { Panel } from '../model/panel';
-import { isMarkedForWork } from '../panels/panelState';
 import { buildMaterialLines, listMaterialUsages } from '../pricing/buildMaterialLines';
-import { isSizeEstimated, listRollCuts, type RollCuts } from './listRollCuts';
-import { listOversizePanels, type OversizePanel } from './oversizePieces';
-import {
-  getRollStock,
-  hasPieceSize,
-  listMeshPanels,
-  listPanelPieces,
-  listRescreenPanels,
-  type PanelPiece,
-} from './panelPieces';
-import { listWidthUsages, planMeshes, type WidthUsage } from './planMeshes';
+import type { PieceSize } from './CutPlan';
+import { listRollCuts, type RollCuts } from './listRollCuts';
+import { calculatePieceSize, hasPieceSize, listRescreenPanels } from './panelPieces';
+import { listWidthUsages, planMeshes, type MeshPlan, type WidthUsage } from './planMeshes';
 
 export type MeshCuts = { mesh: Material; widthUsages: WidthUsage[]; rolls: RollCuts[] };
 
@@ -27,20 +19,15 @@ export type SplineUsage = {
   spoolCount: number | null;
 };
 
-export type UnplannedMesh = { mesh: Material; pieces: PanelPiece[] };
+/** `size` is null for a custom area, which is measured on site. */
+export type UnplannedPiece = { panel: Panel; mesh: Material | undefined; size: PieceSize | null };
 
 export type CutList = {
   /** The meshes with at least one planned cut. */
   meshes: MeshCuts[];
   splines: SplineUsage[];
-  meshesWithoutRollSize: UnplannedMesh[];
-  oversizePanels: OversizePanel[];
-  /** The Rescreen panels with a custom area. */
-  measureOnSitePanels: Panel[];
-  /** The Rescreen panels whose piece size is estimated. */
-  estimatedPanels: Panel[];
-  panelsWithoutMesh: Panel[];
-  panelsWithoutSpline: Panel[];
+  /** Every Rescreen panel that is on no roll. */
+  unplannedPieces: UnplannedPiece[];
 };
 
 function listSplineUsages(job: Job): SplineUsage[] {
@@ -57,21 +44,23 @@ function listSplineUsages(job: Job): SplineUsage[] {
   });
 }
 
-function listUnplannedMeshes(job: Job): UnplannedMesh[] {
-  return listMeshPanels(job)
-    .filter(({ mesh }) => getRollStock(mesh) === null)
-    .map(({ mesh, panels }) => ({
-      mesh,
-      pieces: listPanelPieces(panels, job.business.cutAllowanceUm),
+function listUnplannedPieces(job: Job, plans: MeshPlan[]): UnplannedPiece[] {
+  const plannedMeshIds = new Set<string | null>(plans.map(({ mesh }) => mesh.id));
+  const omittedPanels = new Set(plans.flatMap((plan) => plan.omittedPanels));
+  return listRescreenPanels(job)
+    .filter((panel) => !plannedMeshIds.has(panel.meshMaterialId) || omittedPanels.has(panel))
+    .map((panel) => ({
+      panel,
+      mesh: job.materials.find(({ id }) => id === panel.meshMaterialId),
+      size: hasPieceSize(panel) ? calculatePieceSize(panel, job.business.cutAllowanceUm) : null,
     }));
 }
 
-/** What to load and how to cut it, for the Cut list screen and the crew sheet. */
+/** What to load and how to cut it. */
 export function buildCutList(job: Job): CutList {
-  const rescreenPanels = listRescreenPanels(job);
-  const markedPanels = job.panels.filter(isMarkedForWork);
+  const plans = planMeshes(job);
   return {
-    meshes: planMeshes(job)
+    meshes: plans
       .filter((plan) => plan.rolls.length > 0)
       .map((plan) => ({
         mesh: plan.mesh,
@@ -79,11 +68,6 @@ export function buildCutList(job: Job): CutList {
         rolls: listRollCuts(plan),
       })),
     splines: listSplineUsages(job),
-    meshesWithoutRollSize: listUnplannedMeshes(job),
-    oversizePanels: listOversizePanels(job),
-    measureOnSitePanels: rescreenPanels.filter((panel) => !hasPieceSize(panel)),
-    estimatedPanels: rescreenPanels.filter(hasPieceSize).filter(isSizeEstimated),
-    panelsWithoutMesh: rescreenPanels.filter((panel) => panel.meshMaterialId === null),
-    panelsWithoutSpline: markedPanels.filter((panel) => panel.splineMaterialId === null),
+    unplannedPieces: listUnplannedPieces(job, plans),
   };
 }

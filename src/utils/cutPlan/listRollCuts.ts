@@ -8,8 +8,6 @@ import type { MeshPlan } from './planMeshes';
 type PlacedPiece = { acrossUm: number; alongUm: number; panel: Panel };
 
 export type CutPiece = Omit<PlacedPiece, 'panel'> & {
-  /** The distance from the roll's left edge. */
-  offsetUm: number;
   /** One panel for each repetition of the cut. */
   panels: Panel[];
   isEstimated: boolean;
@@ -60,12 +58,9 @@ function getCutKey(pieces: PlacedPiece[]): string {
 }
 
 function mergeRepetitions(repetitions: [PlacedPiece[], ...PlacedPiece[][]]): CutPiece[] {
-  let nextOffsetUm = 0;
   return repetitions[0].map(({ acrossUm, alongUm, panel }, index) => {
-    const offsetUm = nextOffsetUm;
-    nextOffsetUm += acrossUm;
     const panels = repetitions.flatMap((pieces) => pieces[index]?.panel ?? []);
-    return { acrossUm, alongUm, offsetUm, panels, isEstimated: isSizeEstimated(panel) };
+    return { acrossUm, alongUm, panels, isEstimated: isSizeEstimated(panel) };
   });
 }
 

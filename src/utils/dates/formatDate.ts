@@ -18,3 +18,9 @@ export function formatRelativeDate(date: Date, now: Date): string {
   if (dayCount === 1) return 'yesterday';
   return date.getFullYear() === now.getFullYear() ? format(date, 'MMM d') : formatDate(date);
 }
+
+/** `Jan 7, 2027, 3:05 PM`. */
+export function formatTimestamp(timestamp: string): string {
+  const date = new Date(timestamp);
+  return `${formatDate(date)}, ${format(date, 'h:mm a')}`;
+}

@@ -25,3 +25,8 @@ export function getNextQuoteIdentity(
   const quoteNo = project.isSample ? SAMPLE_QUOTE_NO : formatQuoteNo(business.nextQuoteNo);
   return { quoteNo, version: 1 };
 }
+
+/** `Q-0012 v2`. */
+export function formatQuoteIdentity({ quoteNo, version }: QuoteIdentity): string {
+  return `${quoteNo} v${version}`;
+}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { formatContents, formatTimestamp } from '../../../utils/backup/formatSummary';
+import { formatContents } from '../../../utils/backup/formatContents';
 import type { BackupSummary } from '../../../utils/backup/summarizeBackup';
+import { formatTimestamp } from '../../../utils/dates/formatDate';
 import { formatCount } from '../../../utils/format/formatCount';
 import { joinDetails } from '../../../utils/format/formatList';
 import { Card } from '../../ui/Card';

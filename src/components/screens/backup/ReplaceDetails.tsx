@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
-import { formatContents } from '../../../utils/backup/formatSummary';
+import { formatContents } from '../../../utils/backup/formatContents';
 import type { BackupSummary } from '../../../utils/backup/summarizeBackup';
 import { formatList } from '../../../utils/format/formatList';
 import { Button } from '../../ui/Button';

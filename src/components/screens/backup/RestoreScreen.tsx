@@ -1,5 +1,5 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { type ReactElement, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import {
   discardBackup,
   inspectBackup,
@@ -14,7 +14,6 @@ import { useAction } from '../../../state/hooks/useAction';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { ScreenHeader } from '../../ui/ScreenHeader';
 import { RestoreOutcome } from './RestoreOutcome';
 import { RestoreSummary } from './RestoreSummary';
 import { useBackupTask } from './useBackupTask';
@@ -72,7 +71,6 @@ export function RestoreScreen(): ReactElement {
 
   return (
     <>
-      <ScreenHeader title="Restore" />
       {!backup && !result && <FilePrompt onChooseFile={chooseFile} />}
       {backup && (
         <RestoreSummary

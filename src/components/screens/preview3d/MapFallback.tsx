@@ -26,7 +26,7 @@ export function MapFallback({ job, onPanelPress }: Props): ReactElement {
         <Card title={section.name}>
           <PanelMap
             panels={panelsBySectionId.get(section.id) ?? []}
-            onPanelPress={(panel) => onPanelPress(panel.id)}
+            onPressPanel={(panel) => onPanelPress(panel.id)}
           />
         </Card>
       )}

@@ -1,7 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { loadSampleProject } from '../../../state/actions/projects/loadSampleProject';
 import { useAction } from '../../../state/hooks/useAction';
@@ -23,6 +23,7 @@ import { InputBox } from '../../ui/InputBox';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { VirtualList } from '../../ui/VirtualList';
+import { BackupReminder } from '../backup/BackupReminder';
 import { ProjectCard } from './ProjectCard';
 
 const STATUS_FILTERS = ['all', ...projectStatusSchema.options] as const;
@@ -111,6 +112,7 @@ function ProjectList({ projects }: { projects: ProjectSummary[] }): ReactElement
             onPress={() => navigation.navigate('ProjectDetail', { projectId: item.id })}
           />
         )}
+        ListHeaderComponent={<BackupReminder />}
         ListEmptyComponent={
           <EmptyState
             icon={Search}

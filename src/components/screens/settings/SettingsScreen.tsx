@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useBusiness } from '../../../state/hooks/useBusiness';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { BackupCard } from '../backup/BackupCard';
 import { AboutCard } from './AboutCard';
 import { BusinessSettings } from './BusinessSettings';
 import { LogoCard } from './LogoCard';
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactElement {
         <Screen>
           <BusinessSettings business={business} />
           <LogoCard logoPath={business.logoPath} />
+          <BackupCard />
           <AboutCard />
         </Screen>
       )}

@@ -11,6 +11,7 @@ import { sumPanelAreas } from '../../../utils/geometry/panelArea';
 import type { Project } from '../../../utils/model/project';
 import { buildPlanDrawing, type PlanDrawing } from '../../../utils/templates/buildPlanDrawing';
 import type { SectionPlan } from '../../../utils/templates/SectionPlan';
+import { formatArea } from '../../../utils/units/formatArea';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../../ui/Text';

@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-import { formatDate } from '../dates/formatDate';
 import { formatCount } from '../format/formatCount';
 import type { ContentCounts } from './summarizeBackup';
 
@@ -18,10 +16,4 @@ export function formatContents(counts: ContentCounts): string {
     .filter(([count]) => count > 0)
     .map(([count, noun]) => formatCount(count, noun))
     .join(', ');
-}
-
-/** `Jan 7, 2027, 3:05 PM`. The time distinguishes two copies from the same day. */
-export function formatTimestamp(timestamp: string): string {
-  const date = new Date(timestamp);
-  return `${formatDate(date)}, ${format(date, 'h:mm a')}`;
 }

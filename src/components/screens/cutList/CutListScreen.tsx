@@ -1,0 +1,119 @@
+import Scissors from 'lucide-react-native/icons/scissors';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { deliverCrewSheet } from '../../../state/actions/documents/deliverCrewSheet';
+import { useAction } from '../../../state/hooks/useAction';
+import { useJob } from '../../../state/hooks/useJob';
+import { useLocale } from '../../../state/hooks/useServices';
+import {
+  formatCutList,
+  type CutListRow,
+  type FormattedRoll,
+} from '../../../utils/cutPlan/formatCutList';
+import { joinDetails } from '../../../utils/format/formatList';
+import type { Job } from '../../../utils/model/job';
+import { isMarkedForWork } from '../../../utils/panels/panelState';
+import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
+import { SPACING } from '../../theme/metrics';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Column } from '../../ui/Column';
+import { DividedList } from '../../ui/DividedList';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListRow } from '../../ui/ListRow';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Text } from '../../ui/Text';
+import { VirtualList } from '../../ui/VirtualList';
+import { JobNoticeList } from '../notices/JobNoticeList';
+import { DeliveryButtons } from '../quotes/DeliveryButtons';
+import { CutDrawing } from './CutDrawing';
+
+function RowsCard({ title, rows }: { title: string; rows: CutListRow[] }): ReactElement | null {
+  if (rows.length === 0) return null;
+  return (
+    <Card title={title}>
+      <DividedList>
+        {rows.map((row, index) => (
+          <ListRow key={index} {...row} />
+        ))}
+      </DividedList>
+    </Card>
+  );
+}
+
+function RollHeading({ roll }: { roll: FormattedRoll }): ReactElement {
+  return (
+    <View style={{ paddingTop: SPACING.sm }}>
+      <Text role="heading" variant="heading">
+        {roll.title}
+      </Text>
+      <Text variant="caption">{roll.meshName}</Text>
+    </View>
+  );
+}
+
+function CutListView({ job }: { job: Job }): ReactElement {
+  const locale = useLocale();
+  const navigation = useStackNavigation();
+  const runDeliverCrewSheet = useAction(deliverCrewSheet);
+  const cutList = useMemo(() => formatCutList(job, locale), [job, locale]);
+  const header = (
+    <ScreenHeader
+      title="Cut list"
+      subtitle={joinDetails([cutList.overlapText, job.project.customerName])}
+    />
+  );
+
+  if (!job.panels.some(isMarkedForWork)) {
+    return (
+      <Screen>
+        {header}
+        <EmptyState
+          icon={Scissors}
+          title="Nothing to cut yet"
+          message="Set panels to Rescreen to see what to load and how to cut it."
+        >
+          <Button label="Back to the panels" onPress={navigation.goBack} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      footer={
+        <DeliveryButtons
+          shareVariant="primary"
+          onDeliver={(method) => runDeliverCrewSheet(method, job)}
+        />
+      }
+    >
+      {header}
+      <VirtualList
+        ListHeaderComponent={
+          <Column gap="md" style={{ paddingBottom: SPACING.md }}>
+            <RowsCard title="To load" rows={cutList.loadRows} />
+            <JobNoticeList job={job} notices={cutList.notices} />
+            <RowsCard title="Not on a roll" rows={cutList.unplannedRows} />
+          </Column>
+        }
+        data={cutList.rolls.flatMap((roll) => [roll, ...roll.cuts])}
+        getItemType={(item) => ('cuts' in item ? 'roll' : 'cut')}
+        renderItem={({ item }) =>
+          'cuts' in item ? <RollHeading roll={item} /> : <CutDrawing cut={item} />
+        }
+      />
+    </Screen>
+  );
+}
+
+export function CutListScreen({ route }: ScreenProps<'CutList'>): ReactElement {
+  return (
+    <QueryView query={useJob(route.params.projectId)}>
+      {(job) => <CutListView job={job} />}
+    </QueryView>
+  );
+}
