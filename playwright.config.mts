@@ -11,10 +11,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${port}`,
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    isMobile: true,
-    locale: 'en-US',
+    ...PHONE_CONTEXT,
     actionTimeout: 30_000,
     launchOptions: getChromiumLaunchOptions(),
   },

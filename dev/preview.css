@@ -35,6 +35,11 @@ textarea {
   outline: none;
 }
 
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']:checked) {
+  background: light-dark(#ffffff, #16232b) !important;
+}
+
 /* A desktop window shows a phone. Device emulation gets the whole viewport. */
 @media (pointer: fine) {
   #root {

@@ -1,5 +1,5 @@
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
-import { throwIfSwitchOn } from './failureSwitches';
+import { throwIfSwitchOn } from './previewSwitches';
 
 const store = createStore('cagetally-files', 'files');
 

@@ -2,7 +2,7 @@ import type { Services } from '../../src/state/services/Services';
 import { listPaths, readBlob, writeBlob } from './blobStore';
 import { createObjectUrl, downloadFile, pickFiles } from './browserFileDialogs';
 import { createFflateArchiver } from './createFflateArchiver';
-import { throwIfSwitchOn } from './failureSwitches';
+import { throwIfSwitchOn } from './previewSwitches';
 
 export const browserDocumentServices = {
   pdfRenderer: {

@@ -1,6 +1,6 @@
 import type { FileStore } from '../../src/state/services/FileStore';
 import { deletePath, findBlob, listPaths, readBlob, writeBlob } from './blobStore';
-import { isSwitchOn } from './failureSwitches';
+import { isSwitchOn } from './previewSwitches';
 
 const SIMULATED_LOW_FREE_BYTES = 20_000_000;
 

@@ -2,7 +2,7 @@ import type { ResizeRequest } from '../../src/state/services/imageServices';
 import type { Services } from '../../src/state/services/Services';
 import { readBlob, writeBlob, writeCacheBlob } from './blobStore';
 import { pickFiles } from './browserFileDialogs';
-import { isSwitchOn } from './failureSwitches';
+import { isSwitchOn } from './previewSwitches';
 
 async function resizeImage({
   sourcePath,

@@ -3,7 +3,7 @@ import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { SqlDriver } from '../../src/state/services/SqlDriver';
 import { createSqlJsDriver } from './createSqlJsDriver';
-import { throwIfSwitchOn } from './failureSwitches';
+import { isSwitchOn, throwIfSwitchOn } from './previewSwitches';
 
 const DATABASE_KEY = 'database';
 
@@ -12,6 +12,7 @@ export async function openBrowserSqlDriver(): Promise<SqlDriver> {
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
   const sqlJsDatabase = new sqlJs.Database(await get<Uint8Array>(DATABASE_KEY));
   const driver = createSqlJsDriver(sqlJsDatabase);
+  if (isSwitchOn('in-memory')) return driver;
 
   async function commitAndPersist(): Promise<[]> {
     throwIfSwitchOn('fail-writes');

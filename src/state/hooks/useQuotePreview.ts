@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import type { CalendarDate } from '../../utils/dates/calendarDate';
 import {
   loadQuoteContent,
@@ -22,11 +23,14 @@ export function useQuotePreview(projectId: string, validUntil: CalendarDate): Qu
   const [preparedQuote, setPreparedQuote] = useState<PreparedQuote | null>(null);
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
 
-  useEffect(() => {
-    loadQuoteContent(dependencies, projectId, setProgress).then(setContent, (error: unknown) =>
-      setFailure({ error }),
-    );
-  }, [dependencies, projectId]);
+  useFocusEffect(
+    useCallback(() => {
+      setContent(null);
+      loadQuoteContent(dependencies, projectId, setProgress).then(setContent, (error: unknown) =>
+        setFailure({ error }),
+      );
+    }, [dependencies, projectId]),
+  );
 
   useEffect(() => {
     if (!content) return undefined;

@@ -21,8 +21,8 @@ type LegendEntry = StateView & { name: string; checkMarkPoints: string | null };
 
 export type PrintedPanelMap = { legend: LegendEntry[]; maps: MapView[] };
 
-/** CSS pixels. The width fits between the margins of an A4 page. */
-const MAP_OPTIONS = { availableWidth: 650, minimumCellSize: 34, maxHeight: 90 };
+/** CSS pixels. Two maps fit across an A4 page, and one with many bays grows to the full width. */
+const MAP_OPTIONS = { availableWidth: 316, minimumCellSize: 34, maxHeight: 130 };
 const MAX_BAY_COUNT_PER_ROW = 14;
 const STROKE_WIDTH = 2;
 
@@ -53,7 +53,7 @@ export const PANEL_MAP_TEMPLATE = `
   {{#panelMapNote}}<p class="muted">{{.}}</p>{{/panelMapNote}}
 </div>
 {{#maps}}
-<div class="map block" style="width: {{width}}px; min-width: 90pt">
+<div class="map block" style="width: {{width}}px; min-width: ${MAP_OPTIONS.availableWidth + STROKE_WIDTH}px">
   <h3>{{sectionName}}</h3>
   <svg width="{{width}}" height="{{height}}" viewBox="-1 -1 {{width}} {{height}}" stroke-linejoin="round">
     {{#cells}}

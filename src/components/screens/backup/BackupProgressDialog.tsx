@@ -19,16 +19,23 @@ const STAGE_LABELS: Record<BackupStage, string> = {
 
 export type ProgressDialogHandle = { showProgress: ProgressListener };
 
-type Props = { title: string; ref: Ref<ProgressDialogHandle> };
+type Props = {
+  title: string;
+  ref: Ref<ProgressDialogHandle>;
+  /** The operation starts before the dialog mounts. */
+  getInitialProgress: () => BackupProgress | null;
+};
 
-function formatProgress({ stage, fraction }: BackupProgress): string {
+function formatProgress(progress: BackupProgress | null): string {
+  if (!progress) return 'Getting ready…';
+  const { stage, fraction } = progress;
   const label = `${STAGE_LABELS[stage]}…`;
   return fraction === undefined ? label : `${label} ${Math.floor(fraction * 100)}%`;
 }
 
 /** It cannot be dismissed, which keeps the user from editing data during an export or a restore. */
-export function BackupProgressDialog({ title, ref }: Props): ReactElement {
-  const [message, setMessage] = useState('Getting ready…');
+export function BackupProgressDialog({ title, ref, getInitialProgress }: Props): ReactElement {
+  const [message, setMessage] = useState(() => formatProgress(getInitialProgress()));
   useImperativeHandle(ref, () => ({
     showProgress: (progress) => setMessage(formatProgress(progress)),
   }));

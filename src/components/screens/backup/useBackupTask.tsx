@@ -1,5 +1,5 @@
 import { createRef, useRef } from 'react';
-import type { ProgressListener } from '../../../utils/backup/BackupProgress';
+import type { BackupProgress, ProgressListener } from '../../../utils/backup/BackupProgress';
 import { getUserMessage } from '../../../utils/errors/UserFacingError';
 import { useDialogs } from '../../dialogs/useDialogs';
 import { BackupProgressDialog, type ProgressDialogHandle } from './BackupProgressDialog';
@@ -22,10 +22,20 @@ export function useBackupTask(): RunTask {
     if (isRunningRef.current) return null;
     isRunningRef.current = true;
     const dialogRef = createRef<ProgressDialogHandle>();
-    const operation = startOperation((progress) => dialogRef.current?.showProgress(progress));
+    let latestProgress: BackupProgress | null = null;
+    const operation = startOperation((progress) => {
+      latestProgress = progress;
+      dialogRef.current?.showProgress(progress);
+    });
     await showDialog((closeDialog) => {
       void Promise.allSettled([operation]).then(() => closeDialog());
-      return <BackupProgressDialog ref={dialogRef} title={progressTitle} />;
+      return (
+        <BackupProgressDialog
+          ref={dialogRef}
+          title={progressTitle}
+          getInitialProgress={() => latestProgress}
+        />
+      );
     });
     isRunningRef.current = false;
 

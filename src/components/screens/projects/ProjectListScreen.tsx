@@ -55,6 +55,7 @@ function SampleProjectButton({ variant }: { variant: 'tonal' | 'text' }): ReactE
 }
 
 function NoProjects(): ReactElement {
+  const navigation = useStackNavigation();
   return (
     <Screen>
       <EmptyState
@@ -64,6 +65,11 @@ function NoProjects(): ReactElement {
       >
         <NewProjectButton />
         <SampleProjectButton variant="tonal" />
+        <Button
+          label="Restore from a backup"
+          variant="text"
+          onPress={() => navigation.navigate('Restore')}
+        />
       </EmptyState>
     </Screen>
   );

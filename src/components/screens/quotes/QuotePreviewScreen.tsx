@@ -81,6 +81,13 @@ export function QuotePreviewScreen({
           message={`${formatCount(preview.missingPhotoCount, 'photo is', 'photos are')} no longer on this phone, and left out.`}
         />
       )}
+      {preparedQuote?.snapshot.business.name === '' && (
+        <Notice
+          tone="primary"
+          message="This quote has no business name."
+          action={{ label: 'Add it', onPress: () => navigation.navigate('BusinessDetails') }}
+        />
+      )}
       <Row canWrap isSpread>
         <Text>Valid until</Text>
         <DatePicker
