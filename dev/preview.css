@@ -40,6 +40,12 @@ div:has(+ input[role='switch']:checked) {
   background: light-dark(#ffffff, #16232b) !important;
 }
 
+/* A covered screen keeps its layout on a phone. Without one, a list would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A desktop window shows a phone. Device emulation gets the whole viewport. */
 @media (pointer: fine) {
   #root {

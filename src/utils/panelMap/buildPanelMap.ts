@@ -26,9 +26,6 @@ export type PanelMapOptions = {
   maxHeight: number;
 };
 
-/** The largest ratio of the horizontal scale to the vertical scale. */
-const MAX_HORIZONTAL_STRETCH = 1.5;
-
 export function buildPanelMap(
   sectionPanels: readonly Panel[],
   { availableWidth, minimumCellSize, maxHeight }: PanelMapOptions,
@@ -43,11 +40,12 @@ export function buildPanelMap(
     layout.cells.map(({ bounds }) => ({ start: bounds.y, end: bounds.y + bounds.height })),
     minimumCellSize,
   );
-  const widthScale = findFittingScale(xAxis, availableWidth);
-  const heightScale = findFittingScale(yAxis, maxHeight);
-  const xScale = Math.min(widthScale, heightScale * MAX_HORIZONTAL_STRETCH);
-  const projectX = createAxisProjection(xAxis, xScale);
-  const projectY = createAxisProjection(yAxis, Math.min(widthScale, heightScale));
+  const scale = Math.min(
+    findFittingScale(xAxis, availableWidth),
+    findFittingScale(yAxis, maxHeight),
+  );
+  const projectX = createAxisProjection(xAxis, scale);
+  const projectY = createAxisProjection(yAxis, scale);
   const height = projectY(layout.heightUm);
 
   const cells = layout.cells.map(({ panel, points: pointsUm }) => {

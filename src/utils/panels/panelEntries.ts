@@ -30,10 +30,14 @@ export function createBlankEntry(job: Job, sectionId: string | undefined): Panel
 }
 
 /** A new panel with the shape, size, damage and materials of `entry`. */
-export function createFollowingEntry({ sectionId, attributes }: PanelEntry): PanelEntry {
+export function createFollowingEntry(
+  { sectionId, attributes }: PanelEntry,
+  savedPanels: Panel[],
+): PanelEntry {
   return {
     ...NEW_ENTRY,
-    sectionId,
+    // Saving a project's first panel creates its section.
+    sectionId: savedPanels[0]?.sectionId ?? sectionId,
     attributes: {
       ...attributes,
       isStacked: false,

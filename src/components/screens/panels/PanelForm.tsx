@@ -94,7 +94,7 @@ export function PanelForm({
         variant="tonal"
         onPress={() =>
           submitPanel((editedEntry, panels) =>
-            onOpenEntry(createFollowingEntry(editedEntry), panels),
+            onOpenEntry(createFollowingEntry(editedEntry, panels), panels),
           )
         }
       />
