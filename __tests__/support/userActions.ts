@@ -20,6 +20,10 @@ export function pressButton(name: Name) {
   return pressElement('button', name);
 }
 
+export async function pressButtons(...names: Name[]) {
+  for (const name of names) await pressButton(name);
+}
+
 export function selectChoice(name: Name) {
   return pressElement('radio', name);
 }
@@ -50,8 +54,8 @@ export async function enterText(label: Name, text: string) {
 }
 
 /** Presses the space-separated keys of the length keypad, such as `'6 Next 6 ½'`. */
-export async function pressKeys(keys: string) {
-  for (const key of keys.split(' ')) await pressButton(key);
+export function pressKeys(keys: string) {
+  return pressButtons(...keys.split(' '));
 }
 
 /** The native header's back button is outside React, so this sends the event that it causes. */

@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+import type { Panel } from '../../../../src/utils/model/panel';
+import { buildJob, buildPanels } from '../../../support/builders';
+import { buildCustomArea, buildSize } from '../../../support/buildSizedPanels';
+import { renderProject } from '../../../support/renderApp';
+import { pressButton, toggleCheckbox } from '../../../support/userActions';
+
+async function renderCutList(...overridesList: Partial<Panel>[]) {
+  const phone = await renderProject(buildJob({ panels: buildPanels(overridesList) }));
+  await pressButton('Cut list');
+  return phone;
+}
+
+test.each<[string, string, Partial<Panel>]>([
+  ['the length to pull', 'Cut 1: pull 10′4″', buildSize(78, 120)],
+  [
+    'an estimated size',
+    '82″ × 124″ estimated',
+    { ...buildSize(78, 120), dimensionSource: 'estimated' },
+  ],
+  ['a key for a narrow piece', '1. F1 · 16″ × 124″', buildSize(12, 120)],
+  ['a custom area', 'Measure on site', buildCustomArea(20)],
+  ['an empty state', 'Nothing to cut yet', { action: 'keep' }],
+])('the Cut list shows %s', async (_description, expectedText, overrides) => {
+  await renderCutList(overrides);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('Add width puts an oversize piece on the new roll', async () => {
+  await renderCutList(buildSize(102, 120));
+
+  await pressButton('Add width');
+  await toggleCheckbox('108″');
+  await pressButton('Save');
+
+  expect(screen.getByText('18×14 charcoal, 108″ wide')).toBeOnTheScreen();
+});
+
+test('Print sends the crew sheet to the printer', async () => {
+  const phone = await renderCutList({});
+
+  await pressButton('Print');
+
+  expect(await phone.fileStore.readText(phone.printer.printPdf.mock.calls[0][0])).toContain(
+    'Crew sheet',
+  );
+});

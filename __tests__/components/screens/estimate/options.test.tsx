@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+import { buildThreeOptionJob } from '../../../support/quotes';
+import { enterText, pressButton, pressButtons, selectChoice } from '../../../support/userActions';
+import { renderEstimate } from '../../../support/userFlows';
+
+test('an added option is compared with the job as it is', async () => {
+  await renderEstimate({ ...buildThreeOptionJob(), options: [] });
+
+  await pressButton(/^Add an option/);
+  await selectChoice('Pet mesh');
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: /^1\. / })).toHaveTextContent(
+    /18×14 charcoal\$150\.00/,
+  );
+  expect(screen.getByRole('button', { name: /^2\. / })).toHaveTextContent(/Pet mesh\$180\.00/);
+});
+
+test('an option that repeats another is refused', async () => {
+  await renderEstimate({ ...buildThreeOptionJob(), options: [] });
+
+  await pressButtons(/^Add an option/, 'Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/already offers this/);
+});
+
+test('an edited name replaces the generated one', async () => {
+  await renderEstimate(buildThreeOptionJob());
+
+  await pressButton(/^2\. /);
+  await enterText('Name on the quote', 'Premium');
+  await pressButton('Save');
+
+  expect(screen.getByText('2. Premium')).toBeOnTheScreen();
+});
