@@ -1,10 +1,11 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import type { Point } from '../../src/utils/geometry/buildPanelOutline';
 import type { Job } from '../../src/utils/model/job';
 import { buildJob, buildPanels } from '../support/builders';
 import { buildEnclosure } from '../utils/templates/templateInputs';
 import { openSeededProject } from './openSeededProject';
-import { findPixels, installCounters, performTouch, readCounters } from './sceneProbes';
+import { findPixels, installCounters, readCounters } from './sceneProbes';
+import { performTouch } from './touchGestures';
 
 const { sections, panels } = buildEnclosure();
 

@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
-import type { Point } from '../../src/utils/geometry/buildPanelOutline';
 
 type Counters = { frameCount: number; lastFrameDrawCount: number; reactCommitCount: number };
 
 declare const sceneCounters: Counters;
-
-const TOUCH_STEP_COUNT = 10;
 
 /** Counts WebGL frames, draw calls and React commits. Call it before the page loads. */
 export function installCounters(page: Page) {
@@ -74,16 +71,4 @@ export async function findPixels(page: Page, color: 'red' | 'green') {
     },
     { png, color },
   );
-}
-
-/** `getTouchPoints` gives the position of each finger as `progress` goes from 0 to 1. */
-export async function performTouch(page: Page, getTouchPoints: (progress: number) => Point[]) {
-  const client = await page.context().newCDPSession(page);
-  for (let step = 0; step <= TOUCH_STEP_COUNT; step += 1) {
-    await client.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: getTouchPoints(step / TOUCH_STEP_COUNT),
-    });
-  }
-  await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
