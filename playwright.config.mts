@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { PHONE_CONTEXT } from './dev/browser/phoneContext.mts';
 import { getChromiumLaunchOptions } from './dev/server/chromium.mts';
 
 const port = Number(process.env.E2E_PORT ?? 5199);
@@ -13,8 +14,9 @@ export default defineConfig({
   use: {
     baseURL: `http://localhost:${port}`,
     ...PHONE_CONTEXT,
+    screenshot: 'only-on-failure',
     actionTimeout: 30_000,
     launchOptions: getChromiumLaunchOptions(),
   },
-  webServer: { command: `npm run dev -- --port ${port} --strictPort`, port },
+  webServer: { command: `npm run preview -- --port ${port} --strictPort`, port, timeout: 180_000 },
 });

@@ -57,8 +57,9 @@ export async function findPixels(page: Page, color: 'red' | 'green') {
       const { data } = context.getImageData(0, 0, image.width, image.height);
       const sum = { count: 0, x: 0, y: 0 };
       for (let index = 0; index < image.width * image.height; index += 1) {
-        const redExcess = data[index * 4] - data[index * 4 + 1];
-        if ((color === 'red' ? redExcess : -redExcess) < 70) continue;
+        const [red, green, blue] = data.subarray(index * 4, index * 4 + 3);
+        const excess = color === 'red' ? red - Math.max(green, blue) : green - Math.max(red, blue);
+        if (excess < 40) continue;
         sum.count += 1;
         sum.x += index % image.width;
         sum.y += Math.floor(index / image.width);

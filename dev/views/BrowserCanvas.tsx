@@ -1,14 +1,24 @@
-import { Canvas } from '@react-three/fiber';
+import { Canvas, type RootState } from '@react-three/fiber';
 import type { ReactElement } from 'react';
 import { CANVAS_SETTINGS } from '../../src/components/nativeViews/canvasSettings';
 import type { CanvasProps } from '../../src/components/nativeViews/NativeViews';
 
-export function BrowserCanvas(props: CanvasProps): ReactElement {
+export function BrowserCanvas({ children, onCreated }: CanvasProps): ReactElement {
+  function handleCreated(state: RootState): void {
+    // A browser follows a tap with a click, which would land on the screen that the tap opened.
+    state.gl.domElement
+      .closest('[role="img"]')
+      ?.addEventListener('touchstart', (event) => event.preventDefault());
+    onCreated(state);
+  }
+
   return (
     <Canvas
       {...CANVAS_SETTINGS}
-      {...props}
+      onCreated={handleCreated}
       style={{ position: 'absolute', inset: 0, pointerEvents: 'none' }}
-    />
+    >
+      {children}
+    </Canvas>
   );
 }
