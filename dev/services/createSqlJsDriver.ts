@@ -1,5 +1,5 @@
 import type { Database as SqlJsDatabase } from 'sql.js';
-import type { SqlDriver, SqlRow } from '../../src/state/services/SqlDriver';
+import type { SqlDriver, SqlRow, SqlValue } from '../../src/state/services/SqlDriver';
 
 export function createSqlJsDriver(sqlJsDatabase: SqlJsDatabase): SqlDriver {
   return {
@@ -8,7 +8,14 @@ export function createSqlJsDriver(sqlJsDatabase: SqlJsDatabase): SqlDriver {
       try {
         statement.bind(parameters);
         const rows: SqlRow[] = [];
-        while (statement.step()) rows.push(statement.getAsObject() as SqlRow);
+        // getAsObject() would decode the column names again for every row.
+        const columnNames = statement.getColumnNames();
+        while (statement.step()) {
+          const values = statement.get() as SqlValue[];
+          const row: SqlRow = {};
+          columnNames.forEach((name, index) => (row[name] = values[index] ?? null));
+          rows.push(row);
+        }
         return rows;
       } finally {
         statement.free();

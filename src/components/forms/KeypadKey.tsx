@@ -6,6 +6,7 @@ import type { ColorName } from '../theme/colors';
 import { RADIUS } from '../theme/metrics';
 import type { TextVariant } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
+import { memoizePressable } from '../ui/memoizePressable';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -21,7 +22,7 @@ type Props = {
 // Like the system keyboard, the keypad must leave room for the form at any font size.
 const MAX_FONT_SCALE = 1.3;
 
-export function KeypadKey(props: Props): ReactElement {
+export const KeypadKey = memoizePressable(function KeypadKey(props: Props): ReactElement {
   const { label, onPress, icon: Icon, color = 'text', variant = 'numeral' } = props;
   const { colors } = useTheme();
   const haptics = useHaptics();
@@ -43,7 +44,7 @@ export function KeypadKey(props: Props): ReactElement {
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   key: { flex: 1, alignItems: 'center', borderRadius: RADIUS.control },

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
+import { memoizePressable } from './memoizePressable';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -30,7 +31,7 @@ type Props = {
   isDisabled?: boolean;
 };
 
-export function Button(props: Props): ReactElement {
+export const Button = memoizePressable(function Button(props: Props): ReactElement {
   const { label, variant = 'primary', icon: Icon, isCompact, isBusy, isDisabled } = props;
   const { colors } = useTheme();
   const { foreground, background, border } = VARIANT_COLORS[variant];
@@ -59,7 +60,7 @@ export function Button(props: Props): ReactElement {
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
+import { memoizePressable } from './memoizePressable';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,7 +13,12 @@ type Props = {
   isSelected?: boolean;
 };
 
-export function Chip({ label, onPress, role = 'button', isSelected }: Props): ReactElement {
+export const Chip = memoizePressable(function Chip({
+  label,
+  onPress,
+  role = 'button',
+  isSelected,
+}: Props): ReactElement {
   const { colors } = useTheme();
   const pillColors = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
@@ -32,7 +38,7 @@ export function Chip({ label, onPress, role = 'button', isSelected }: Props): Re
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: { flexShrink: 1, paddingVertical: SPACING.xs },

@@ -1,12 +1,17 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { type TextVariant, TYPOGRAPHY } from '../theme/typography';
+import { TYPOGRAPHY, type TextVariant } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorName };
 
-export function Text({ variant = 'body', color, style, ...textProps }: Props): ReactElement {
+export const Text = memo(function Text({
+  variant = 'body',
+  color,
+  style,
+  ...textProps
+}: Props): ReactElement {
   const { colors } = useTheme();
   const colorName = color ?? (variant === 'caption' ? 'textSecondary' : 'text');
   return (
@@ -15,6 +20,6 @@ export function Text({ variant = 'body', color, style, ...textProps }: Props): R
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ text: { flexShrink: 1 } });

@@ -1,7 +1,9 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
+
+const DRAW_DISTANCE = 250;
 
 function ItemGap(): ReactElement {
   return <View style={styles.gap} />;
@@ -9,8 +11,11 @@ function ItemGap(): ReactElement {
 
 /** A screen-filling list that mounts only its visible rows. */
 export function VirtualList<Item>(props: FlashListProps<Item>): ReactElement {
+  // The first frame has only the visible rows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   return (
     <FlashList
+      drawDistance={drawDistance}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={ItemGap}
       keyboardDismissMode="on-drag"

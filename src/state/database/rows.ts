@@ -41,6 +41,15 @@ export async function findRow<Entity>(
   return entity ?? null;
 }
 
+export function listRowsById<Entity>(
+  executor: Executor,
+  table: Table<Entity>,
+  ids: readonly string[],
+): Promise<Entity[]> {
+  const sql = `SELECT * FROM ${table.name} WHERE ${table.primaryKey} IN (SELECT value FROM json_each(?))`;
+  return selectRows(executor, table, sql, [JSON.stringify(ids)]);
+}
+
 export async function getRow<Entity>(
   executor: Executor,
   table: Table<Entity>,

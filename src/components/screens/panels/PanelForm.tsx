@@ -1,3 +1,4 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { savePanel } from '../../../state/actions/panels/savePanel';
 import { useAction } from '../../../state/hooks/useAction';
@@ -25,9 +26,9 @@ import { Button } from '../../ui/Button';
 import { FillRow } from '../../ui/FillRow';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { DeletePanelButton } from './DeletePanelButton';
 import { PanelFields } from './PanelFields';
 import { PanelStepper } from './PanelStepper';
+import { useDeletePanels } from './useDeletePanels';
 
 type Props = {
   job: Job;
@@ -51,6 +52,7 @@ export function PanelForm({
   const { panelId } = entry;
   const locale = useLocale();
   const runSavePanel = useAction(savePanel);
+  const confirmAndDelete = useDeletePanels(projectId);
   const form = useDraftForm(
     createPanelDraftSchema(entry, job, locale),
     createPanelDraft(entry, job, locale),
@@ -87,6 +89,10 @@ export function PanelForm({
     onOpenEntry(createStoredEntry(copies[0], []), copies);
   }
 
+  async function deletePanel(id: string): Promise<void> {
+    if (await confirmAndDelete([{ id, label: entry.label }])) form.discardDraft(onClose);
+  }
+
   const footer = (
     <FillRow>
       <Button
@@ -107,14 +113,9 @@ export function PanelForm({
         title={panelId ? `Panel ${entry.label}` : `New panel ${generatedLabel}`}
         subtitle={joinDetails([savedMessage, section?.name])}
         action={
-          panelId && (
-            <DeletePanelButton
-              projectId={projectId}
-              panelId={panelId}
-              label={entry.label}
-              onDeleted={() => form.discardDraft(onClose)}
-            />
-          )
+          panelId
+            ? { icon: Trash2, label: 'Delete panel', onPress: () => deletePanel(panelId) }
+            : undefined
         }
       />
       {panelId && (

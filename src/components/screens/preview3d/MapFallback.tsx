@@ -5,7 +5,7 @@ import { SPACING } from '../../theme/metrics';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { VirtualList } from '../../ui/VirtualList';
-import { PanelMap } from '../projects/PanelMap';
+import { PanelMap } from '../panelMap/PanelMap';
 
 type Props = { job: Job; onPanelPress: (panelId: string) => void };
 
@@ -24,10 +24,7 @@ export function MapFallback({ job, onPanelPress }: Props): ReactElement {
       ListHeaderComponentStyle={{ marginBottom: SPACING.md }}
       renderItem={({ item: section }) => (
         <Card title={section.name}>
-          <PanelMap
-            panels={panelsBySectionId.get(section.id) ?? []}
-            onPressPanel={(panel) => onPanelPress(panel.id)}
-          />
+          <PanelMap panels={panelsBySectionId.get(section.id) ?? []} onPanelPress={onPanelPress} />
         </Card>
       )}
     />

@@ -1,6 +1,6 @@
 import Box from 'lucide-react-native/icons/box';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useJob } from '../../../state/hooks/useJob';
 import type { Job } from '../../../utils/model/job';
@@ -12,7 +12,6 @@ import { listChoices } from '../../ui/choices';
 import { Column } from '../../ui/Column';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorBoundary } from '../../ui/ErrorBoundary';
-import { IconButton } from '../../ui/IconButton';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -36,9 +35,7 @@ function Preview({ job, onPanelPress }: PreviewProps): ReactElement {
       <ScreenHeader
         title={TITLE}
         subtitle={job.project.customerName}
-        action={
-          <IconButton icon={RotateCcw} label="Reset view" onPress={cameraStore.resetCamera} />
-        }
+        action={{ icon: RotateCcw, label: 'Reset view', onPress: cameraStore.resetCamera }}
       />
       <IllustrativeBanner />
       <Screen

@@ -1,6 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useLinkOpener } from '../../../state/hooks/useServices';
 import type { Project } from '../../../utils/model/project';
 import { createEmailUrl, createPhoneUrl } from '../../../utils/projects/contactUrls';
@@ -8,7 +8,7 @@ import { useDialogs } from '../../dialogs/useDialogs';
 import { Button } from '../../ui/Button';
 import { FillRow } from '../../ui/FillRow';
 
-export function CustomerLinks({
+export const CustomerLinks = memo(function CustomerLinks({
   phone,
   email,
 }: Pick<Project, 'phone' | 'email'>): ReactElement | null {
@@ -47,4 +47,4 @@ export function CustomerLinks({
       )}
     </FillRow>
   );
-}
+});

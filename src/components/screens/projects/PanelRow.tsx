@@ -15,6 +15,7 @@ import { useTheme } from '../../theme/useTheme';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
+import { memoizePressable } from '../../ui/memoizePressable';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -29,7 +30,12 @@ type Props = {
   onPress: () => void;
 };
 
-export function PanelRow({ panel, unitSystem, isSelected, onPress }: Props): ReactElement {
+export const PanelRow = memoizePressable(function PanelRow({
+  panel,
+  unitSystem,
+  isSelected,
+  onPress,
+}: Props): ReactElement {
   const locale = useLocale();
   const { colors } = useTheme();
   const CheckboxIcon = isSelected ? SquareCheck : Square;
@@ -65,4 +71,4 @@ export function PanelRow({ panel, unitSystem, isSelected, onPress }: Props): Rea
       </Card>
     </Touchable>
   );
-}
+});

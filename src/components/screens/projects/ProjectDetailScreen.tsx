@@ -1,5 +1,6 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { type ReactElement, useMemo } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useJob } from '../../../state/hooks/useJob';
 import { usePreference } from '../../../state/hooks/usePreference';
 import { useLocale } from '../../../state/hooks/useServices';
@@ -23,9 +24,9 @@ import { SelectionBar } from '../selection/SelectionBar';
 import { SelectionChips } from '../selection/SelectionChips';
 import { useBulkEdit } from '../selection/useBulkEdit';
 import { usePanelSelection } from '../selection/usePanelSelection';
-import { ProjectMenuButton } from './ProjectMenuButton';
 import { ProjectOverview } from './ProjectOverview';
 import { SectionList, type SectionView } from './SectionList';
+import { useProjectMenu } from './useProjectMenu';
 
 const VIEW_CHOICES = listChoices<SectionView>({ map: 'Map', list: 'List' });
 
@@ -40,6 +41,7 @@ function ProjectDetail({
   const selection = usePanelSelection(route.params.selectedPanelIds);
   const isSelecting = selection.selectedIds !== null;
   const { applyEdit, undoNotice } = useBulkEdit(project.id);
+  const showProjectMenu = useProjectMenu(job, applyEdit);
   const runningTotal = useMemo(() => calculateRunningTotal(job), [job]);
 
   const header = (
@@ -88,7 +90,7 @@ function ProjectDetail({
       <ScreenHeader
         title={project.customerName}
         subtitle={joinDetails([project.siteAddress, ENCLOSURE_TYPE_LABELS[project.enclosureType]])}
-        action={<ProjectMenuButton job={job} applyEdit={applyEdit} />}
+        action={{ icon: Ellipsis, label: 'Project menu', onPress: showProjectMenu }}
       />
       <SectionList job={job} view={view} selection={selection} header={header} />
     </Screen>

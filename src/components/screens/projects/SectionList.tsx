@@ -1,4 +1,5 @@
-import { type ReactElement, useMemo } from 'react';
+import { useMemo, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { groupBy } from '../../../utils/collections/groupBy';
 import type { Job } from '../../../utils/model/job';
 import type { Panel } from '../../../utils/model/panel';
@@ -9,10 +10,10 @@ import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
 import { Text } from '../../ui/Text';
 import { VirtualList } from '../../ui/VirtualList';
+import { PanelMap } from '../panelMap/PanelMap';
 import { SectionHeader } from '../sections/SectionHeader';
 import type { PanelSelection } from '../selection/usePanelSelection';
 import { AddActions } from './AddActions';
-import { PanelMap } from './PanelMap';
 import { PanelRow } from './PanelRow';
 
 export type SectionView = 'map' | 'list';
@@ -37,17 +38,17 @@ type Props = { job: Job; view: SectionView; selection: PanelSelection; header: R
 
 export function SectionList({ job, view, selection, header }: Props): ReactElement {
   const { project } = job;
-  const { selectedIds } = selection;
+  const { selectedIds, togglePanels } = selection;
   const navigation = useStackNavigation();
   const items = useMemo(() => listItems(job, view), [job, view]);
 
-  function pressPanel(panel: Panel): void {
+  const pressPanel = useLatestCallback((panelId: string) => {
     if (selectedIds) {
-      selection.togglePanels([panel]);
+      togglePanels([{ id: panelId }]);
     } else {
-      navigation.navigate('PanelEditor', { projectId: project.id, panelId: panel.id });
+      navigation.navigate('PanelEditor', { projectId: project.id, panelId });
     }
-  }
+  });
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if (item.type === 'panel') {
@@ -56,7 +57,7 @@ export function SectionList({ job, view, selection, header }: Props): ReactEleme
           panel={item.panel}
           unitSystem={project.units}
           isSelected={selectedIds?.has(item.id)}
-          onPress={() => pressPanel(item.panel)}
+          onPress={() => pressPanel(item.id)}
         />
       );
     }
@@ -75,7 +76,7 @@ export function SectionList({ job, view, selection, header }: Props): ReactEleme
             key={section.id}
             panels={panels}
             selectedIds={selectedIds}
-            onPressPanel={pressPanel}
+            onPanelPress={pressPanel}
           />
         )}
       </Card>

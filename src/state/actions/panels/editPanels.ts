@@ -1,12 +1,11 @@
 import type { Panel } from '../../../utils/model/panel';
 import {
-  type BulkEdit,
   getBulkChanges,
   getInverseChanges,
+  type BulkEdit,
   type PanelChanges,
 } from '../../../utils/panels/bulkEdit';
-import { listProjectPanels } from '../../database/repositories/jobRepository';
-import { upsertRows } from '../../database/rows';
+import { listRowsById, upsertRows } from '../../database/rows';
 import { tables } from '../../database/tables';
 import type { Dependencies } from '../../services/Dependencies';
 import { runProjectTransaction } from '../projects/runProjectTransaction';
@@ -17,12 +16,13 @@ export type UndoRecord = Map<string, PanelChanges>;
 function changePanels(
   dependencies: Dependencies,
   projectId: string,
+  panelIds: string[],
   getChanges: (panel: Panel) => PanelChanges | null,
 ): Promise<UndoRecord> {
   return runProjectTransaction(dependencies, projectId, async (executor) => {
     const undoRecord: UndoRecord = new Map();
     const changedPanels: Panel[] = [];
-    for (const panel of await listProjectPanels(executor, projectId)) {
+    for (const panel of await listRowsById(executor, tables.panels, panelIds)) {
       const changes = getChanges(panel);
       if (!changes) continue;
       undoRecord.set(panel.id, getInverseChanges(panel, changes));
@@ -39,10 +39,7 @@ export function editPanels(
   panelIds: string[],
   edit: BulkEdit,
 ): Promise<UndoRecord> {
-  const selectedIds = new Set(panelIds);
-  return changePanels(dependencies, projectId, (panel) =>
-    selectedIds.has(panel.id) ? getBulkChanges(panel, edit) : null,
-  );
+  return changePanels(dependencies, projectId, panelIds, (panel) => getBulkChanges(panel, edit));
 }
 
 export async function undoPanelEdit(
@@ -50,5 +47,10 @@ export async function undoPanelEdit(
   projectId: string,
   undoRecord: UndoRecord,
 ): Promise<void> {
-  await changePanels(dependencies, projectId, (panel) => undoRecord.get(panel.id) ?? null);
+  await changePanels(
+    dependencies,
+    projectId,
+    [...undoRecord.keys()],
+    (panel) => undoRecord.get(panel.id) ?? null,
+  );
 }

@@ -50,7 +50,11 @@ function commitEntry(
 ): Promise<SavedPanels> {
   const { createId } = dependencies;
   return runProjectTransaction(dependencies, projectId, async (executor) => {
-    const projectPanels = await listProjectPanels(executor, projectId);
+    const storedPanel =
+      entry.panelId === null ? null : await getRow(executor, tables.panels, entry.panelId);
+    // A panel that keeps its section and has a label is saved without reading the others.
+    const isInPlace = storedPanel?.sectionId === entry.sectionId && entry.label !== '';
+    const projectPanels = isInPlace ? [storedPanel] : await listProjectPanels(executor, projectId);
     if (entry.panelId === null) assertPanelCapacity(projectPanels.length + entry.count);
 
     const section = entry.sectionId

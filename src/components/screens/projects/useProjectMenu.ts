@@ -1,11 +1,9 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
 import { deleteProject } from '../../../state/actions/projects/deleteProject';
 import { duplicateProject } from '../../../state/actions/projects/duplicateProject';
 import { updateProject } from '../../../state/actions/projects/updateProject';
@@ -16,16 +14,10 @@ import type { Job } from '../../../utils/model/job';
 import { useDialogs } from '../../dialogs/useDialogs';
 import { useStackNavigation } from '../../navigation/routes';
 import { listChoices } from '../../ui/choices';
-import { IconButton } from '../../ui/IconButton';
 import type { ApplyBulkEdit } from '../selection/useBulkEdit';
 
-export function ProjectMenuButton({
-  job,
-  applyEdit,
-}: {
-  job: Job;
-  applyEdit: ApplyBulkEdit;
-}): ReactElement {
+/** Returns the function that opens the menu. */
+export function useProjectMenu(job: Job, applyEdit: ApplyBulkEdit): () => void {
   const { project, sections, panels } = job;
   const projectId = project.id;
   const navigation = useStackNavigation();
@@ -92,5 +84,5 @@ export function ProjectMenuButton({
     ]);
   }
 
-  return <IconButton icon={Ellipsis} label="Project menu" onPress={showProjectMenu} />;
+  return showProjectMenu;
 }
