@@ -1,17 +1,22 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { PanelMapTile } from '../../../utils/panelMap/splitIntoTiles';
 import { describePanelState } from '../../../utils/panels/describePanel';
 import { PAPER_COLORS } from '../../theme/colors';
+import { memoizeByValue } from '../../ui/memoizeByValue';
 import { FRAME_WIDTH, TileDrawing } from './TileDrawing';
 
 type Props = {
   tile: PanelMapTile;
-  selectedIds: ReadonlySet<string> | null;
+  selectedIds: string[] | undefined;
   onPanelPress: (panelId: string) => void;
 };
 
-function MapTileContent({ tile, selectedIds, onPanelPress }: Props): ReactElement {
+export const MapTile = memoizeByValue(function MapTile({
+  tile,
+  selectedIds,
+  onPanelPress,
+}: Props): ReactElement {
   return (
     <>
       <TileDrawing tile={tile} selectedIds={selectedIds} />
@@ -19,7 +24,7 @@ function MapTileContent({ tile, selectedIds, onPanelPress }: Props): ReactElemen
         <Pressable
           key={panel.id}
           role={selectedIds ? 'checkbox' : 'button'}
-          aria-checked={selectedIds?.has(panel.id)}
+          aria-checked={selectedIds?.includes(panel.id)}
           aria-label={`${panel.label}, ${describePanelState(panel)}`}
           onPress={() => onPanelPress(panel.id)}
           style={({ pressed }) => [
@@ -31,18 +36,7 @@ function MapTileContent({ tile, selectedIds, onPanelPress }: Props): ReactElemen
       ))}
     </>
   );
-}
-
-function serializeTile({ tile, selectedIds }: Props): string {
-  return JSON.stringify(tile.cells.map((cell) => [cell, selectedIds?.has(cell.panel.id)]));
-}
-
-/** Every reload creates new panel objects, so tiles are compared by value. */
-export const MapTile = memo(
-  MapTileContent,
-  (previous, next) =>
-    previous.onPanelPress === next.onPanelPress && serializeTile(previous) === serializeTile(next),
-);
+});
 
 const styles = StyleSheet.create({
   cell: { position: 'absolute', margin: FRAME_WIDTH / 2 },

@@ -16,13 +16,13 @@ const OVERSCAN_WIDTH = 300;
 type Props = {
   /** The panels of one section. */
   panels: Panel[];
-  /** Null outside select mode. */
-  selectedIds?: ReadonlySet<string> | null;
+  /** Undefined outside select mode. */
+  selectedIds?: string[];
   onPanelPress: (panelId: string) => void;
 };
 
 /** One section's map, for use inside a card. A long wall scrolls and mounts only nearby tiles. */
-export function PanelMap({ panels, selectedIds = null, onPanelPress }: Props): ReactElement {
+export function PanelMap({ panels, selectedIds, onPanelPress }: Props): ReactElement {
   const { width, onLayout } = useCardContentWidth();
   const [scrollOffset, setScrollOffset] = useState<number | null>(null);
   const map = useMemo(() => {
@@ -59,7 +59,9 @@ export function PanelMap({ panels, selectedIds = null, onPanelPress }: Props): R
           <MapTile
             key={tile.key}
             tile={tile}
-            selectedIds={selectedIds}
+            selectedIds={selectedIds?.filter((id) =>
+              tile.cells.some(({ panel }) => panel.id === id),
+            )}
             onPanelPress={onPanelPress}
           />
         ))}

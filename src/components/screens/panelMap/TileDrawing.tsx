@@ -12,7 +12,7 @@ import { FONTS } from '../../theme/typography';
 
 export const FRAME_WIDTH = 2;
 
-type Props = { tile: PanelMapTile; selectedIds: ReadonlySet<string> | null };
+type Props = { tile: PanelMapTile; selectedIds: string[] | undefined };
 
 type Appearance = PanelState | 'selected';
 
@@ -94,7 +94,7 @@ export function TileDrawing({ tile, selectedIds }: Props): ReactElement {
   const width = tile.bounds.width + FRAME_WIDTH;
   const height = tile.bounds.height + FRAME_WIDTH;
   const cellsByAppearance = groupBy(tile.cells, ({ panel, state }): Appearance =>
-    selectedIds?.has(panel.id) ? 'selected' : state,
+    selectedIds?.includes(panel.id) ? 'selected' : state,
   );
 
   return (

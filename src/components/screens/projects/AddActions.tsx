@@ -31,7 +31,9 @@ export function AddActions({ job }: { job: Job }): ReactElement {
           icon={Plus}
           variant="tonal"
           onPress={() =>
-            showDialog((closeDialog) => <SectionDialog job={job} onClose={closeDialog} />)
+            showDialog((closeDialog) => (
+              <SectionDialog {...parameters} projectSections={job.sections} onClose={closeDialog} />
+            ))
           }
         />
       </FillRow>

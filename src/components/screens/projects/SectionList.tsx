@@ -10,7 +10,7 @@ import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
 import { Text } from '../../ui/Text';
 import { VirtualList } from '../../ui/VirtualList';
-import { PanelMap } from '../panelMap/PanelMap';
+import { SectionCard } from '../sections/SectionCard';
 import { SectionHeader } from '../sections/SectionHeader';
 import type { PanelSelection } from '../selection/usePanelSelection';
 import { AddActions } from './AddActions';
@@ -38,7 +38,8 @@ type Props = { job: Job; view: SectionView; selection: PanelSelection; header: R
 
 export function SectionList({ job, view, selection, header }: Props): ReactElement {
   const { project } = job;
-  const { selectedIds, togglePanels } = selection;
+  const { selectedIds } = selection;
+  const togglePanels = useLatestCallback(selection.togglePanels);
   const navigation = useStackNavigation();
   const items = useMemo(() => listItems(job, view), [job, view]);
 
@@ -62,24 +63,20 @@ export function SectionList({ job, view, selection, header }: Props): ReactEleme
       );
     }
     const { section, panels } = item;
-    const sectionHeader = (
-      <SectionHeader job={job} section={section} panels={panels} selection={selection} />
-    );
-    if (view === 'list') return <Column style={{ padding: SPACING.md }}>{sectionHeader}</Column>;
+    const headerProps = {
+      section,
+      panels,
+      projectSections: job.sections,
+      selectedIds: selectedIds
+        ? panels.map(({ id }) => id).filter((id) => selectedIds.has(id))
+        : undefined,
+      onTogglePanels: togglePanels,
+    };
+    if (view === 'map') return <SectionCard {...headerProps} onPanelPress={pressPanel} />;
     return (
-      <Card>
-        {sectionHeader}
-        {panels.length === 0 ? (
-          <Text variant="caption">Tap + to add the first panel.</Text>
-        ) : (
-          <PanelMap
-            key={section.id}
-            panels={panels}
-            selectedIds={selectedIds}
-            onPanelPress={pressPanel}
-          />
-        )}
-      </Card>
+      <Column style={{ padding: SPACING.md }}>
+        <SectionHeader {...headerProps} />
+      </Column>
     );
   }
 

@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { saveSection } from '../../../state/actions/sections/saveSection';
 import { useAction } from '../../../state/hooks/useAction';
 import { useLocale } from '../../../state/hooks/useServices';
-import type { Job } from '../../../utils/model/job';
 import { PLAIN_WALL_PLACEMENT, type Section } from '../../../utils/model/section';
 import { createSectionDraft, createSectionDraftSchema } from '../../../utils/sections/sectionDraft';
 import { ChoiceField } from '../../forms/ChoiceField';
@@ -26,9 +25,19 @@ const SLOPE_CHOICES = [
   { value: -1, label: 'Slopes down' },
 ];
 
-type Props = { job: Job; section?: Section; onClose: () => void };
+type Props = {
+  projectId: string;
+  projectSections: Section[];
+  section?: Section;
+  onClose: () => void;
+};
 
-export function SectionDialog({ job, section, onClose }: Props): ReactElement {
+export function SectionDialog({
+  projectId,
+  projectSections,
+  section,
+  onClose,
+}: Props): ReactElement {
   const locale = useLocale();
   const runSaveSection = useAction(saveSection);
   const initialDetails = section ?? { ...PLAIN_WALL_PLACEMENT, name: '' };
@@ -37,15 +46,15 @@ export function SectionDialog({ job, section, onClose }: Props): ReactElement {
     createSectionDraft(initialDetails, locale),
   );
   const [kind, turnSign] = useWatch({ control: form.methods.control, name: ['kind', 'turnSign'] });
-  const parentChoices = listRowChoices(job.sections.filter(({ id }) => id !== section?.id));
+  const parentChoices = listRowChoices(projectSections.filter(({ id }) => id !== section?.id));
   return (
     <FormDialog
       title={section ? 'Edit section' : 'New section'}
       form={form}
-      onSave={(details) => runSaveSection(job.project.id, details, section?.id)}
+      onSave={(details) => runSaveSection(projectId, details, section?.id)}
       onClose={onClose}
     >
-      <SectionNameField sections={job.sections} />
+      <SectionNameField sections={projectSections} />
       <ChoiceField
         name="kind"
         label="This section is a"

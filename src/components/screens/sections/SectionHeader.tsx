@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../utils/format/formatCount';
 import { joinDetails } from '../../../utils/format/formatList';
-import type { Job } from '../../../utils/model/job';
 import type { Panel } from '../../../utils/model/panel';
 import type { Section } from '../../../utils/model/section';
 import { useStackNavigation } from '../../navigation/routes';
@@ -13,17 +12,25 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import type { PanelSelection } from '../selection/usePanelSelection';
 import { useSectionMenu } from './useSectionMenu';
 
-type Props = { job: Job; section: Section; panels: Panel[]; selection: PanelSelection };
+export type SectionHeaderProps = {
+  section: Section;
+  projectSections: Section[];
+  panels: Panel[];
+  /** The selected ones among `panels`. Undefined outside select mode. */
+  selectedIds: string[] | undefined;
+  onTogglePanels: (panels: Panel[]) => void;
+};
 
-export function SectionHeader({ job, section, panels, selection }: Props): ReactElement {
+export function SectionHeader(props: SectionHeaderProps): ReactElement {
+  const { section, projectSections, panels, selectedIds, onTogglePanels } = props;
   const { id: sectionId, projectId, name } = section;
   const navigation = useStackNavigation();
-  const openMenu = useSectionMenu(job, section, panels.length);
+  const openMenu = useSectionMenu(section, projectSections, panels.length);
   const estimatedCount = panels.filter((panel) => panel.dimensionSource === 'estimated').length;
-  const selectLabel = selection.hasAll(panels) ? 'Deselect' : 'Select';
+  const selectLabel =
+    panels.length > 0 && selectedIds?.length === panels.length ? 'Deselect' : 'Select';
   return (
     <Row>
       <View style={styles.title}>
@@ -37,14 +44,14 @@ export function SectionHeader({ job, section, panels, selection }: Props): React
           ])}
         </Text>
       </View>
-      {selection.selectedIds ? (
+      {selectedIds ? (
         <View style={styles.actions}>
           <Button
             label={selectLabel}
             accessibilityLabel={`${selectLabel} ${name}`}
             variant="text"
             isCompact
-            onPress={() => selection.togglePanels(panels)}
+            onPress={() => onTogglePanels(panels)}
           />
         </View>
       ) : (

@@ -6,14 +6,17 @@ import { deleteSection } from '../../../state/actions/sections/deleteSection';
 import { duplicateSection } from '../../../state/actions/sections/duplicateSection';
 import { useAction } from '../../../state/hooks/useAction';
 import { formatCount } from '../../../utils/format/formatCount';
-import type { Job } from '../../../utils/model/job';
 import type { Section } from '../../../utils/model/section';
 import { useDialogs } from '../../dialogs/useDialogs';
 import { useStackNavigation } from '../../navigation/routes';
 import { SectionDialog } from './SectionDialog';
 
 /** Returns the function that opens the menu. */
-export function useSectionMenu(job: Job, section: Section, panelCount: number): () => void {
+export function useSectionMenu(
+  section: Section,
+  projectSections: Section[],
+  panelCount: number,
+): () => void {
   const { id: sectionId, projectId, name } = section;
   const navigation = useStackNavigation();
   const { showMenu, showDialog, confirmAction, reportFailure } = useDialogs();
@@ -40,7 +43,12 @@ export function useSectionMenu(job: Job, section: Section, panelCount: number): 
         icon: Pencil,
         onSelect: () =>
           showDialog((closeDialog) => (
-            <SectionDialog job={job} section={section} onClose={closeDialog} />
+            <SectionDialog
+              projectId={projectId}
+              projectSections={projectSections}
+              section={section}
+              onClose={closeDialog}
+            />
           )),
       },
       panelCount > 1 && {
