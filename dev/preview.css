@@ -46,6 +46,11 @@ div:has(+ input[role='switch']:checked) {
   visibility: hidden;
 }
 
+/* React Native does not shrink a flex item by default. */
+svg {
+  flex-shrink: 0;
+}
+
 /* A desktop window shows a phone. Device emulation gets the whole viewport. */
 @media (pointer: fine) {
   #root {

@@ -59,7 +59,7 @@ test('a summary lists the scope by panel type and mesh, followed by one price', 
 
 test('a quote with options compares their totals', () => {
   expect(renderJobText(buildThreeOptionJob())).toContain(
-    '1. 2 panels with 18×14 charcoal $150.00 2. 2 panels with Pet mesh $180.00 3. Full rescreen with 18×14 charcoal $225.00',
+    'Option 1 2 panels with 18×14 charcoal $150.00 Option 2 2 panels with Pet mesh $180.00 Option 3 Full rescreen with 18×14 charcoal $225.00',
   );
 });
 

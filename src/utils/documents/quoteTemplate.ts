@@ -7,7 +7,11 @@ const PRICE_BOX = `
   {{/hasOptions}}
   {{#hasOptions}}
   <div class="caption">Choose one option</div>
-  {{#options}}<div class="row"><div>{{number}}. {{name}}</div><div class="amount name">{{total}}</div></div>{{/options}}
+  {{#options}}
+  <div class="row">
+    <div><div class="strong">Option {{number}}</div>{{name}}</div><div class="amount name">{{total}}</div>
+  </div>
+  {{/options}}
   {{/hasOptions}}
 </div>`;
 

@@ -10,10 +10,10 @@ test('an added option is compared with the job as it is', async () => {
   await selectChoice('Pet mesh');
   await pressButton('Save');
 
-  expect(screen.getByRole('button', { name: /^1\. / })).toHaveTextContent(
+  expect(screen.getByRole('button', { name: /^Option 1/ })).toHaveTextContent(
     /18×14 charcoal\$150\.00/,
   );
-  expect(screen.getByRole('button', { name: /^2\. / })).toHaveTextContent(/Pet mesh\$180\.00/);
+  expect(screen.getByRole('button', { name: /^Option 2/ })).toHaveTextContent(/Pet mesh\$180\.00/);
 });
 
 test('an option that repeats another is refused', async () => {
@@ -27,9 +27,9 @@ test('an option that repeats another is refused', async () => {
 test('an edited name replaces the generated one', async () => {
   await renderEstimate(buildThreeOptionJob());
 
-  await pressButton(/^2\. /);
+  await pressButton(/^Option 2/);
   await enterText('Name on the quote', 'Premium');
   await pressButton('Save');
 
-  expect(screen.getByText('2. Premium')).toBeOnTheScreen();
+  expect(screen.getByText('Premium')).toBeOnTheScreen();
 });

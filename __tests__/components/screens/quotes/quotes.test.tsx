@@ -138,7 +138,7 @@ test('marking a version with options accepted records the option', async () => {
 
   await pressButton('Mark v1 as');
   await selectChoice('Accepted');
-  await selectChoice(/^3\. /);
+  await selectChoice(/^Option 3/);
 
   expect(await readQuoteVersions(phone)).toMatchObject([
     { acceptedOptionIndex: 2, total: '225.00' },

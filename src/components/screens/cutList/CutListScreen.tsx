@@ -62,7 +62,7 @@ function CutListView({ job }: { job: Job }): ReactElement {
   const header = (
     <ScreenHeader
       title="Cut list"
-      subtitle={joinDetails([cutList.overlapText, job.project.customerName])}
+      subtitle={joinDetails([job.project.customerName, cutList.overlapText])}
     />
   );
 

@@ -106,28 +106,30 @@ export function EstimateInput<Value extends DecimalString | null>(
           <Text>{label}</Text>
           {props.amountText !== undefined && <Text variant="bodyStrong">{props.amountText}</Text>}
         </View>
-        <View style={{ width: fontScale * (props.suffix ? BOX_WIDTH_WITH_SUFFIX : BOX_WIDTH) }}>
-          <InputBox
-            ref={inputRef}
-            label={label}
-            suffix={props.suffix}
-            value={
-              typedText ?? (value === props.emptyValue ? '' : formatDecimalInput(value, locale))
-            }
-            placeholder={props.emptyValue ?? undefined}
-            variant="bodyStrong"
-            textAlign="right"
-            inputMode="decimal"
-            returnKeyType="done"
-            selectTextOnFocus
-            isActive={isFocused}
-            isInvalid={errorMessage !== undefined}
-            onChangeText={changeText}
-            onFocus={() => setIsFocused(true)}
-            onBlur={finishEditing}
-          />
-        </View>
-        {props.children}
+        <Row>
+          <View style={{ width: fontScale * (props.suffix ? BOX_WIDTH_WITH_SUFFIX : BOX_WIDTH) }}>
+            <InputBox
+              ref={inputRef}
+              label={label}
+              suffix={props.suffix}
+              value={
+                typedText ?? (value === props.emptyValue ? '' : formatDecimalInput(value, locale))
+              }
+              placeholder={props.emptyValue ?? undefined}
+              variant="bodyStrong"
+              textAlign="right"
+              inputMode="decimal"
+              returnKeyType="done"
+              selectTextOnFocus
+              isActive={isFocused}
+              isInvalid={errorMessage !== undefined}
+              onChangeText={changeText}
+              onFocus={() => setIsFocused(true)}
+              onBlur={finishEditing}
+            />
+          </View>
+          {props.children}
+        </Row>
       </Row>
     </FieldFrame>
   );

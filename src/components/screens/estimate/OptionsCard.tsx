@@ -21,7 +21,8 @@ export function OptionsCard({ job }: { job: Job }): ReactElement | null {
         {job.options.map((option, index) => (
           <ListRow
             key={option.id}
-            title={`${index + 1}. ${getOptionName(job, option)}`}
+            title={`Option ${index + 1}`}
+            detail={getOptionName(job, option)}
             value={formatMoney(
               calculateRunningTotal(applyOption(job, option)),
               job.business.currency,

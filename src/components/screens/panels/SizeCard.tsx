@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useLocale } from '../../../state/hooks/useServices';
 import { UNIT_LABELS } from '../../../utils/format/labels';
 import type { Job } from '../../../utils/model/job';
@@ -13,13 +12,12 @@ import { SwitchField } from '../../forms/SwitchField';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
 import { Row } from '../../ui/Row';
+import { useIsNarrowWindow } from '../../ui/useIsNarrowWindow';
 import { AlignmentField } from './AlignmentField';
 import { ShapeDiagram } from './ShapeDiagram';
 import { SizeNotices } from './SizeNotices';
 import { SizeReadout } from './SizeReadout';
 import { useDraftGeometry } from './useDraftGeometry';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 export function SizeCard({ job, entry }: { job: Job; entry: PanelEntry }): ReactElement {
   const locale = useLocale();
@@ -31,14 +29,14 @@ export function SizeCard({ job, entry }: { job: Job; entry: PanelEntry }): React
   });
   const { shape, alignment, isRotated } = draft;
   const { target } = useKeypad();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const sides = listPanelSides(draft);
   return (
     <Card>
       <Row gap="md">
         <ShapeDiagram
           geometry={geometry ?? { shape, alignment, isRotated }}
-          size={width / fontScale < NARROW_WINDOW_WIDTH ? 56 : 100}
+          size={isNarrowWindow ? 56 : 100}
           highlightedSide={sides.find(({ name }) => name === target?.fieldName)?.name}
         />
         <Column isFlexible>

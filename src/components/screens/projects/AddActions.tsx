@@ -19,7 +19,7 @@ export function AddActions({ job }: { job: Job }): ReactElement {
   const parameters = { projectId: job.project.id };
   const sectionActions = (
     <Column gap="sm">
-      <FillRow minimumItemWidth={140}>
+      <FillRow>
         <Button
           label="Add wall"
           icon={Columns3}

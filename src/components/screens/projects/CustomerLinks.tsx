@@ -32,7 +32,7 @@ export const CustomerLinks = memo(function CustomerLinks({
       )}
       {email !== '' && (
         <Button
-          label={email}
+          label={phoneUrl ? 'E-mail' : email}
           accessibilityLabel={`E-mail ${email}`}
           icon={Mail}
           variant="outlined"

@@ -91,7 +91,7 @@ function ProjectList({ projects }: { projects: ProjectSummary[] }): ReactElement
       <Column gap="sm" style={styles.filters}>
         <InputBox
           label="Search projects"
-          placeholder="Search name, address or quote no."
+          placeholder="Name, address or quote no."
           icon={Search}
           value={searchText}
           onChangeText={setSearchText}

@@ -11,7 +11,14 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FillRow } from '../../ui/FillRow';
 import { Text } from '../../ui/Text';
+import { useIsNarrowWindow } from '../../ui/useIsNarrowWindow';
 import { CustomerLinks } from './CustomerLinks';
+
+const PROJECT_LINKS = [
+  { routeName: 'Preview3d', label: '3D preview', icon: Box },
+  { routeName: 'CutList', label: 'Cut list', icon: Scissors },
+  { routeName: 'QuoteHistory', label: 'Quotes', icon: FileText },
+] as const;
 
 function PanelCount({
   count,
@@ -37,31 +44,20 @@ export function ProjectOverview({
   panels,
 }: Pick<Job, 'project' | 'panels'>): ReactElement {
   const navigation = useStackNavigation();
-  const parameters = { projectId: project.id };
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <>
       <FillRow>
-        <Button
-          label="3D preview"
-          icon={Box}
-          variant="tonal"
-          isCompact
-          onPress={() => navigation.navigate('Preview3d', parameters)}
-        />
-        <Button
-          label="Cut list"
-          icon={Scissors}
-          variant="tonal"
-          isCompact
-          onPress={() => navigation.navigate('CutList', parameters)}
-        />
-        <Button
-          label="Quotes"
-          icon={FileText}
-          variant="tonal"
-          isCompact
-          onPress={() => navigation.navigate('QuoteHistory', parameters)}
-        />
+        {PROJECT_LINKS.map(({ routeName, label, icon }) => (
+          <Button
+            key={routeName}
+            label={label}
+            icon={isNarrowWindow ? undefined : icon}
+            variant="tonal"
+            isCompact
+            onPress={() => navigation.navigate(routeName, { projectId: project.id })}
+          />
+        ))}
       </FillRow>
       <CustomerLinks phone={project.phone} email={project.email} />
       {panels.length > 0 && (

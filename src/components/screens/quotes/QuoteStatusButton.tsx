@@ -27,7 +27,7 @@ export function QuoteStatusButton({ quote }: { quote: QuoteVersion }): ReactElem
     if (status !== 'accepted') return reportFailure(runMarkQuote(quote, { status }));
     if (options.length === 1) return markAccepted(0);
     const items = options.map(({ name, totals }, index) => ({
-      label: `${index + 1}. ${name}`,
+      label: `Option ${index + 1}: ${name}`,
       detail: formatMoney(totals.total, quote.currency, locale),
       isSelected: index === quote.acceptedOptionIndex,
       onSelect: () => markAccepted(index),
