@@ -37,7 +37,7 @@ textarea {
 
 /* react-native-web ignores thumbColor while a switch is on. */
 div:has(+ input[role='switch']:checked) {
-  background: light-dark(#ffffff, #16232b) !important;
+  background: white !important;
 }
 
 /* A covered screen keeps its layout on a phone. Without one, a list would mount every row. */

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Point } from '../../src/utils/geometry/buildPanelOutline';
 
 const TOUCH_STEP_COUNT = 30;
+/** A finger that lifts while moving starts a fling, and Chromium then discards the next tap. */
+const HOLD_DURATION_MS = 150;
 
 /** `getTouchPoints` gives the position of each finger as `progress` goes from 0 to 1. */
 export async function performTouch(page: Page, getTouchPoints: (progress: number) => Point[]) {
@@ -12,6 +14,7 @@ export async function performTouch(page: Page, getTouchPoints: (progress: number
       touchPoints: getTouchPoints(step / TOUCH_STEP_COUNT),
     });
   }
+  await page.waitForTimeout(HOLD_DURATION_MS);
   await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 

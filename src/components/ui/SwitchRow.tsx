@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Switch } from 'react-native';
+import { LIGHT_COLORS } from '../theme/colors';
 import { SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { Row } from './Row';
@@ -26,7 +27,7 @@ export function SwitchRow({ label, hint, isOn, onChange }: Props): ReactElement 
         value={isOn}
         onValueChange={onChange}
         hitSlop={SPACING.md}
-        thumbColor={colors.surface}
+        thumbColor={LIGHT_COLORS.surface}
         trackColor={{ true: colors.primary, false: colors.inputBorder }}
       />
     </Row>

@@ -25,19 +25,21 @@ export function OptionField({ snapshot }: { snapshot: QuoteSnapshot }): ReactEle
       <Column role="radiogroup" aria-label="Option" gap="sm">
         {snapshot.options.map((option, index) => {
           const { total, payments } = formatOptionAmounts(option, snapshot, locale);
-          const paymentText = joinDetails(
-            payments.map(({ label, amount }) => `${label} ${amount}`),
-          );
+          const paymentTexts = payments.map(({ label, amount }) => `${label} ${amount}`);
           return (
             <RadioCard
               key={index}
-              label={joinDetails([option.name, total, paymentText])}
+              label={joinDetails([option.name, total, ...paymentTexts])}
               isSelected={field.value === index}
               onPress={() => field.onChange(index)}
             >
               <Text>{option.name}</Text>
               <Text variant="title">{total}</Text>
-              {paymentText !== '' && <Text variant="caption">{paymentText}</Text>}
+              {paymentTexts.map((text) => (
+                <Text key={text} variant="caption">
+                  {text}
+                </Text>
+              ))}
             </RadioCard>
           );
         })}
