@@ -28,7 +28,7 @@ describe.each([REPLACE, MERGE])('a restore by $mode', (strategy) => {
   test.each(FAILURE_MODES)('leaves the old state or the new after any %s', async (failureMode) => {
     const zipBytes = await createZip(buildFullDataset());
 
-    await assertAtomicity(failureMode, {
+    const failurePointCount = await assertAtomicity(failureMode, {
       arrangeState: async (phone) => {
         await seedDataset(phone, LOCAL_DATASET);
         await phone.fileStore.writeText('/private/photos/photo-1.jpg', 'different bytes');
@@ -39,5 +39,7 @@ describe.each([REPLACE, MERGE])('a restore by $mode', (strategy) => {
         await restoreBackup(dependencies, backup!, strategy, ignoreProgress);
       },
     });
+
+    expect(failurePointCount).toBe({ replace: 102, merge: 111 }[strategy.mode]);
   });
 });
