@@ -50,6 +50,7 @@ const estimateArbitrary = fc.record({
   taxPercent: percentArbitrary,
   isLaborTaxable: fc.boolean(),
   depositPercent: percentArbitrary,
+  wasteOverrides: fc.constantFrom({}, { 'mesh-1': '60' }),
 });
 
 const chargeArbitrary = fc.record({

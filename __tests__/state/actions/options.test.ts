@@ -5,6 +5,7 @@ import type { Job } from '../../../src/utils/model/job';
 import { calculateRunningTotal } from '../../../src/utils/pricing/priceJob';
 import { BASE_OPTION, type OptionDetails } from '../../../src/utils/pricing/quoteOptions';
 import { assertProperty } from '../../support/assertProperty';
+import { buildJob, buildPanels } from '../../support/builders';
 import {
   createTestDependencies,
   readJob,
@@ -59,4 +60,14 @@ test('deleting every added option leaves a job without options', async () => {
   await deleteOption(phone, job.options[1]);
 
   expect((await readJob(phone)).options).toEqual([]);
+});
+
+test('a job without work gets no empty first option', async () => {
+  const phone = await createTestDependencies(
+    buildJob({ panels: buildPanels([{ action: 'keep' }]) }),
+  );
+
+  await addOption(phone, 'project-1', { ...BASE_OPTION, scope: 'allPanels' });
+
+  expect((await readJob(phone)).options).toMatchObject([{ scope: 'allPanels' }]);
 });

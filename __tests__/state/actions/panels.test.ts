@@ -1,4 +1,5 @@
 import { deletePanels } from '../../../src/state/actions/panels/deletePanels';
+import { undoPanelEdit } from '../../../src/state/actions/panels/editPanels';
 import { movePanels } from '../../../src/state/actions/panels/movePanels';
 import { savePanel } from '../../../src/state/actions/panels/savePanel';
 import { addSectionPlans } from '../../../src/state/actions/sections/addSectionPlans';
@@ -70,4 +71,13 @@ describe('a project with 1,999 panels', () => {
     await expect(runAction(phone)).rejects.toThrow('2,000');
     expect(await readJob(phone)).toEqual(job);
   });
+});
+
+test('undoing a move restores the sections and bays', async () => {
+  const phone = await createTestDependencies(BAY_JOB);
+  const undoRecord = await movePanels(phone, 'project-1', ['panel-2'], 'section-2');
+
+  await undoPanelEdit(phone, 'project-1', undoRecord);
+
+  expect((await readJob(phone)).panels).toEqual(BAY_JOB.panels);
 });

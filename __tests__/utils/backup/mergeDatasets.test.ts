@@ -112,3 +112,14 @@ test('mergeDatasets adopts the backup’s currency on a phone without projects o
     { name: 'Gulf Coast Screens', currency: 'EUR' },
   ]);
 });
+
+test.each([
+  ['without projects takes the tax rate of the backup', [], '7'],
+  ['with projects keeps its tax rate of 0', [buildProject()], '0'],
+])('an edited business on a phone %s', (_description, projects, expectedPercent) => {
+  const backup = buildDataset({ business: [buildBusiness({ taxPercent: '7' })] });
+
+  expect(mergeDatasets(buildDataset({ projects }), backup, NO_CHOICES).business[0].taxPercent).toBe(
+    expectedPercent,
+  );
+});

@@ -56,3 +56,18 @@ test('no material is billed when materials are included', () => {
 
   expect(lines).toMatchObject([{ label: 'Labor and materials', amount: '75.00' }]);
 });
+
+test.each([
+  ['the real waste of the current panels', 60, '66'],
+  ['the waste of the mesh', 92, '10'],
+])(
+  'a waste override from an earlier cut plan falls to %s',
+  (_description, widthInches, expectedPercent) => {
+    const [meshLine] = listLines({
+      panels: buildSizedPanels(1, widthInches, 120),
+      estimate: { wasteOverrides: { 'mesh-1': '205' } },
+    });
+
+    expect(meshLine.wastePercent).toBe(expectedPercent);
+  },
+);

@@ -64,7 +64,7 @@ describe.each([
   test('has no estimate warning', () => {
     expect(listEstimateWarnings(job, US_LOCALE)).toMatchObject({
       missingMaterials: [],
-      missingLabor: [],
+      inputWarnings: [],
       advisories: [],
     });
   });

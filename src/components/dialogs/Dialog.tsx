@@ -32,6 +32,7 @@ export function Dialog({ title, onDismiss, children, keypad, footer }: Props): R
     >
       <Pressable
         aria-hidden
+        accessible={false}
         tabIndex={-1}
         onPress={() => onDismiss()}
         style={StyleSheet.absoluteFill}
@@ -39,6 +40,8 @@ export function Dialog({ title, onDismiss, children, keypad, footer }: Props): R
       <View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
+        onAccessibilityEscape={() => onDismiss()}
         aria-label={title}
         style={[styles.sheet, { backgroundColor: colors.surface }]}
       >

@@ -19,6 +19,8 @@ export function FullScreenDialog({ title, onDone, footer, children }: Props): Re
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
+      onAccessibilityEscape={() => onDone()}
       aria-label={title}
       style={{ flex: 1, paddingTop: insets.top, backgroundColor: colors.surface }}
     >

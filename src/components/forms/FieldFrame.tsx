@@ -31,7 +31,12 @@ export function FieldFrame({
   }, [isFocused, errorMessage, revealView]);
 
   return (
-    <View ref={frameRef} collapsable={false} style={{ gap: SPACING.xs }}>
+    <View
+      ref={frameRef}
+      collapsable={false}
+      onLayout={() => isFocused && revealView(frameRef.current)}
+      style={{ gap: SPACING.xs }}
+    >
       {label !== undefined && <Text variant="caption">{label}</Text>}
       {children}
       {errorMessage !== undefined && (

@@ -14,7 +14,7 @@ type Props = LengthBoxOptions & {
 };
 
 export function LengthField({ label, hint, isMinorUnitOnly, ...options }: Props): ReactElement {
-  const { value, errorMessage, activeBox, inputRefs, activateBox, setBoxText } =
+  const { value, errorMessage, activeBox, inputRefs, setBoxText, ...handlers } =
     useLengthBoxes(options);
   const boxes: LengthBox[] = isMinorUnitOnly
     ? ['minorUnitText']
@@ -42,7 +42,10 @@ export function LengthField({ label, hint, isMinorUnitOnly, ...options }: Props)
               showSoftInputOnFocus={false}
               autoCorrect={false}
               selectTextOnFocus
-              onFocus={() => activeBox !== box && activateBox(box)}
+              submitBehavior="submit"
+              onSubmitEditing={() => handlers.focusNext(box)}
+              onFocus={() => handlers.handleFocus(box)}
+              onBlur={() => handlers.handleBlur(box)}
               onChangeText={(text) => setBoxText(box, text)}
             />
           </Column>

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useBackButtonPress } from '../../state/hooks/useBackButtonPress';
 import { useLocale } from '../../state/hooks/useServices';
 import { BACKSPACE_KEY } from '../../utils/units/applyLengthKey';
 import { FRACTION_GLYPHS } from '../../utils/units/fractionGlyphs';
@@ -23,6 +24,7 @@ export function LengthKeypad(): ReactElement | null {
   const { target, setTarget } = useKeypad();
   const { colors } = useTheme();
   const { decimalSeparator } = useLocale();
+  useBackButtonPress(hideKeypad, target !== null);
   if (!target) return null;
   const { box, unitSystem, handlersRef } = target;
 

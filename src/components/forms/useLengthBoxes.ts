@@ -1,6 +1,7 @@
 import { type RefObject, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, Platform, type TextInput } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import type { UnitSystem } from '../../utils/model/fields';
 import { applyLengthKey } from '../../utils/units/applyLengthKey';
 import type { LengthInput } from '../../utils/units/parseLength';
@@ -16,7 +17,7 @@ export type LengthBoxOptions = {
   /** The initial value is a suggestion, so typing new feet or meters clears the other box. */
   isPrefilled?: boolean;
   autoFocus?: boolean;
-  onChange?: (value: LengthInput) => void;
+  onChange?: () => void;
 };
 
 type LengthBoxes = {
@@ -24,7 +25,9 @@ type LengthBoxes = {
   errorMessage: string | undefined;
   activeBox: LengthBox | null;
   inputRefs: Record<LengthBox, RefObject<TextInput | null>>;
-  activateBox: (box: LengthBox) => void;
+  handleFocus: (box: LengthBox) => void;
+  handleBlur: (box: LengthBox) => void;
+  focusNext: (box: LengthBox) => void;
   setBoxText: (box: LengthBox, text: string) => void;
 };
 
@@ -38,6 +41,7 @@ export function useLengthBoxes(options: LengthBoxOptions): LengthBoxes {
   const majorInputRef = useRef<TextInput>(null);
   const minorInputRef = useRef<TextInput>(null);
   const isNewlyFocusedRef = useRef(false);
+  const hasBlurredRef = useRef(false);
   const isMinorPrefilledRef = useRef(isPrefilled);
   const activeBox = target?.fieldName === name ? target.box : null;
 
@@ -47,7 +51,7 @@ export function useLengthBoxes(options: LengthBoxOptions): LengthBoxes {
     isMinorPrefilledRef.current = false;
     isNewlyFocusedRef.current = false;
     field.onChange(value);
-    onChange?.(value);
+    onChange?.();
   }
 
   function typeKey(box: LengthBox, key: string): void {
@@ -70,7 +74,10 @@ export function useLengthBoxes(options: LengthBoxOptions): LengthBoxes {
   }
 
   function activateBox(box: LengthBox): void {
+    // Android leaves the system keyboard of the previous field open.
+    if (Platform.OS === 'android') void KeyboardController.dismiss({ keepFocus: true });
     isNewlyFocusedRef.current = true;
+    hasBlurredRef.current = false;
     setTarget({ fieldName: name, box, unitSystem, handlersRef });
   }
 
@@ -93,7 +100,9 @@ export function useLengthBoxes(options: LengthBoxOptions): LengthBoxes {
 
   // Moving between the two boxes is not a blur, so the half-typed length is not validated.
   const isActive = activeBox !== null;
-  const reportBlur = useEffectEvent(field.onBlur);
+  const reportBlur = useEffectEvent(() => {
+    if (fieldState.isDirty) field.onBlur();
+  });
   useEffect(() => (isActive ? () => reportBlur() : undefined), [isActive]);
 
   useEffect(
@@ -106,7 +115,14 @@ export function useLengthBoxes(options: LengthBoxOptions): LengthBoxes {
     errorMessage: fieldState.error?.message,
     activeBox,
     inputRefs,
-    activateBox,
+    // A box stays active while a dialog or a key has the focus.
+    handleFocus: (box) => {
+      if (box !== activeBox || hasBlurredRef.current) activateBox(box);
+    },
+    handleBlur: (box) => {
+      if (box === activeBox) hasBlurredRef.current = true;
+    },
+    focusNext,
     setBoxText,
   };
 }

@@ -20,7 +20,7 @@ import { QuoteWordingScreen } from '../screens/settings/QuoteWordingScreen';
 import { UnitsAndCurrencyScreen } from '../screens/settings/UnitsAndCurrencyScreen';
 import { AddWallScreen } from '../screens/templates/AddWallScreen';
 import { TemplateScreen } from '../screens/templates/TemplateScreen';
-import { TYPOGRAPHY } from '../theme/typography';
+import { EXPLICIT_FONT_WEIGHTS, TYPOGRAPHY } from '../theme/typography';
 import { Progress } from '../ui/Progress';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -48,7 +48,12 @@ export function RootNavigator(): ReactElement {
           // The long-press menu can remove several screens without the unsaved-changes question.
           headerBackButtonMenuEnabled: false,
           headerTintColor: theme.colors.primary,
-          headerTitleStyle: { fontFamily, fontSize, color: theme.colors.text },
+          headerTitleStyle: {
+            fontFamily,
+            fontSize,
+            fontWeight: EXPLICIT_FONT_WEIGHTS?.semiBold,
+            color: theme.colors.text,
+          },
         }}
       >
         <Stack.Screen

@@ -1,6 +1,11 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const FONTS = { regular: 'Inter-Regular', semiBold: 'Inter-SemiBold', bold: 'Inter-Bold' };
+
+/** On iOS, SVG text and the native header select a face by weight, whatever the font's name. */
+export const EXPLICIT_FONT_WEIGHTS = Platform.select({
+  ios: { semiBold: '600', bold: '700' } as const,
+});
 
 function createTextStyle(fontFamily: string, fontSize: number): TextStyle {
   return { fontFamily, fontSize, fontVariant: ['tabular-nums'] };

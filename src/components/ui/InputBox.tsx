@@ -1,8 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type FocusEvent,
+  type TextInputProps,
+} from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/metrics';
-import { type TextVariant, TYPOGRAPHY } from '../theme/typography';
+import { TYPOGRAPHY, type TextVariant } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 
@@ -19,6 +26,7 @@ export type InputBoxProps = Omit<TextInputProps, 'style'> & {
 
 export function InputBox(props: InputBoxProps): ReactElement {
   const {
+    ref,
     label,
     icon: Icon,
     suffix,
@@ -29,6 +37,16 @@ export function InputBox(props: InputBoxProps): ReactElement {
     ...inputProps
   } = props;
   const { colors } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  function handleFocus(event: FocusEvent): void {
+    props.onFocus?.(event);
+    // iOS honors selectTextOnFocus only when JavaScript requests the focus, not after a tap.
+    if (Platform.OS === 'ios' && props.selectTextOnFocus) {
+      inputRef.current?.setSelection(0, props.value?.length ?? 0);
+    }
+  }
   return (
     <View
       style={[
@@ -51,6 +69,8 @@ export function InputBox(props: InputBoxProps): ReactElement {
           props.multiline && styles.multiline,
         ]}
         {...inputProps}
+        ref={inputRef}
+        onFocus={handleFocus}
       />
       {suffix !== undefined && (
         <Text variant="caption" style={styles.suffix}>
@@ -79,6 +99,12 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   rightAligned: { paddingLeft: SPACING.xs },
-  multiline: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  // A taller input would move its caret below the keyboard instead of scrolling.
+  multiline: {
+    minHeight: 96,
+    maxHeight: 160,
+    paddingVertical: SPACING.md,
+    textAlignVertical: 'top',
+  },
   suffix: { flexShrink: 0 },
 });

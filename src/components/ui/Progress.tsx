@@ -9,7 +9,11 @@ export function Progress({ message }: { message?: string }): ReactElement {
   const { colors } = useTheme();
   return (
     <Column gap="md" style={styles.container}>
-      <ActivityIndicator aria-label={message ?? 'Loading'} size="large" color={colors.primary} />
+      <ActivityIndicator
+        accessibilityLabel={message ?? 'Loading'}
+        size="large"
+        color={colors.primary}
+      />
       {message !== undefined && <Text color="textSecondary">{message}</Text>}
     </Column>
   );

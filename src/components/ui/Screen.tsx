@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,9 +29,11 @@ export function Screen({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { left, right } = useSafeAreaInsets();
+  // A dialog is outside the navigator and has no header.
+  const headerHeight = useContext(HeaderHeightContext) ?? 0;
   return (
     <KeyboardAvoidingView
-      automaticOffset
+      keyboardVerticalOffset={headerHeight}
       behavior="padding"
       style={{
         flex: 1,

@@ -23,7 +23,10 @@ export function SwitchRow({ label, hint, isOn, onChange }: Props): ReactElement 
         {hint !== undefined && <Text variant="caption">{hint}</Text>}
       </Pressable>
       <Switch
-        aria-label={label}
+        // Unlike View, Switch does not convert aria-label.
+        accessibilityLabel={label}
+        ios_backgroundColor={colors.inputBorder}
+        style={styles.switch}
         value={isOn}
         onValueChange={onChange}
         hitSlop={SPACING.md}
@@ -35,5 +38,6 @@ export function SwitchRow({ label, hint, isOn, onChange }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  switch: { alignSelf: 'center' },
   label: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', gap: SPACING.xs },
 });

@@ -1,9 +1,9 @@
 import { UserFacingError } from '../errors/UserFacingError';
-import type { Business } from '../model/business';
 import { BACKUP_MESSAGES } from './backupMessages';
 import type { Dataset } from './Dataset';
 import { groupRowsByProject, type ProjectGroup } from './groupRowsByProject';
 import { listProjectConflicts, type MergeSide } from './listProjectConflicts';
+import { mergeBusiness } from './mergeBusiness';
 import { getStatusAfterMerge, mergeQuoteRows } from './mergeQuotes';
 import { indexById, unionRows } from './rowSets';
 
@@ -18,11 +18,6 @@ export function getMergeRefusal(local: Dataset, backup: Dataset): string | null 
   return hasLocalPrices && localCurrency !== backupCurrency
     ? BACKUP_MESSAGES.currencyMismatch(backupCurrency, localCurrency)
     : null;
-}
-
-function mergeBusiness(local: Business, backup: Business): Business {
-  // The currencies differ only when every project and material comes from the backup.
-  return local.editedAt === null ? backup : { ...local, currency: backup.currency };
 }
 
 /** Files are immutable, so a row that is on both sides keeps the files that it has locally. */
@@ -86,7 +81,7 @@ export function mergeDatasets(local: Dataset, backup: Dataset, choices: MergeCho
 
   const groups = mergeProjects(local, applyLocalPaths(local, backup), choices);
   return {
-    business: [mergeBusiness(local.business[0], backup.business[0])],
+    business: [mergeBusiness(local, backup.business[0])],
     materials: unionRows(local.materials, backup.materials),
     savedCharges: unionRows(local.savedCharges, backup.savedCharges),
     projects: groups.flatMap(({ rows }) => rows.projects),

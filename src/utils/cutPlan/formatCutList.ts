@@ -8,12 +8,13 @@ import type { Locale } from '../model/locale';
 import type { Material } from '../model/material';
 import type { JobNotice } from '../notices/JobNotice';
 import { listCutListNotices } from '../notices/listCutListNotices';
+import { isSizeEstimated } from '../panels/panelState';
 import { formatMeasure } from '../pricing/formatLine';
 import { formatLength, formatMinorUnitLength } from '../units/formatLength';
 import { UNIT_SYSTEMS } from '../units/unitSizes';
 import { buildCutList, type MeshCuts, type SplineUsage, type UnplannedPiece } from './buildCutList';
 import { formatCut, formatPieceSize, type FormattedCut } from './formatCut';
-import { isSizeEstimated, type RollCuts } from './listRollCuts';
+import type { RollCuts } from './listRollCuts';
 
 export type CutListRow = { title: string; detail: string; value: string };
 export type FormattedRoll = { title: string; meshName: string; cuts: FormattedCut[] };

@@ -1,5 +1,6 @@
 import { groupBy } from '../collections/groupBy';
 import type { Panel } from '../model/panel';
+import { isSizeEstimated } from '../panels/panelState';
 import type { Placement, Strip } from './CutPlan';
 import { sumStripLengths } from './packStrips';
 import type { MeshPlan } from './planMeshes';
@@ -24,10 +25,6 @@ export type RollCuts = {
   pulledLengthUm: number;
   cuts: Cut[];
 };
-
-export function isSizeEstimated(panel: Panel): boolean {
-  return panel.dimensionSource === 'estimated';
-}
 
 function resolvePlacement({ pieceId, isRotated }: Placement, plan: MeshPlan): PlacedPiece {
   const piece = plan.piecesById.get(pieceId);

@@ -14,7 +14,6 @@ import { countPlannedRolls, listWidthUsages, planMeshes, type MeshPlan } from '.
 export type WasteShortfall = {
   mesh: Material;
   billedWastePercent: DecimalString;
-  /** A whole number, rounded up so that as a waste override it removes the shortfall. */
   realWastePercent: DecimalString;
 };
 
@@ -38,7 +37,10 @@ function calculateBilledArea(line: LineInput, netArea: Big, stock: RollStock): B
   return new Big(line.quantity).times(Math.max(...stock.rollWidthsUm)).times(stock.rollLengthUm);
 }
 
-function calculateWastePercent(requiredArea: Big, netArea: Big): DecimalString {
+/** A whole number, rounded up so that as a waste override it removes the shortfall. */
+export function calculateRealWastePercent(plan: MeshPlan, cutAllowanceUm: number): DecimalString {
+  const netArea = sumPanelAreas(plan.panels);
+  const requiredArea = calculateRequiredArea(plan, cutAllowanceUm);
   return divideRounded(requiredArea.minus(netArea).times(100), netArea, 0, Big.roundUp).toFixed();
 }
 
@@ -53,7 +55,7 @@ export function listWasteShortfalls(job: Job): WasteShortfall[] {
     const requiredArea = calculateRequiredArea(plan, job.business.cutAllowanceUm);
     if (requiredArea.lte(calculateBilledArea(line, netArea, plan.stock))) return [];
 
-    const realWastePercent = calculateWastePercent(requiredArea, netArea);
+    const realWastePercent = calculateRealWastePercent(plan, job.business.cutAllowanceUm);
     // A percentage above this limit cannot be stored as an override.
     if (Number(realWastePercent) > MAX_AMOUNT) return [];
     return [{ mesh: plan.mesh, billedWastePercent: line.wastePercent ?? '0', realWastePercent }];

@@ -1,11 +1,10 @@
-import type { Business } from '../model/business';
 import type { Estimate } from '../model/estimate';
-import { pricingSettingsSchema } from '../model/pricingSettings';
+import { pricingSettingsSchema, type PricingSettings } from '../model/pricingSettings';
 
-export function createDefaultEstimate(projectId: string, business: Business): Estimate {
+export function createDefaultEstimate(projectId: string, settings: PricingSettings): Estimate {
   return {
-    // Parsing keeps only the pricing fields of `business`.
-    ...pricingSettingsSchema.parse(business),
+    // Parsing keeps only the pricing fields of `settings`.
+    ...pricingSettingsSchema.parse(settings),
     projectId,
     hours: null,
     discountType: 'percent',

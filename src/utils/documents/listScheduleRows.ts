@@ -1,5 +1,4 @@
 import { groupBy } from '../collections/groupBy';
-import { isSizeEstimated } from '../cutPlan/listRollCuts';
 import { joinDetails } from '../format/formatList';
 import { PANEL_ACTION_LABELS, PANEL_TYPE_LABELS } from '../format/labels';
 import type { Job } from '../model/job';
@@ -7,7 +6,7 @@ import type { Locale } from '../model/locale';
 import type { Panel } from '../model/panel';
 import { describeCondition } from '../panels/describePanel';
 import { formatPanelSize } from '../panels/formatPanelSize';
-import { isMarkedForWork } from '../panels/panelState';
+import { isMarkedForWork, isSizeEstimated } from '../panels/panelState';
 
 export type ScheduleRow = {
   labels: string;

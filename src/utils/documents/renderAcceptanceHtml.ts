@@ -24,7 +24,7 @@ const ACCEPTANCE_TEMPLATE = `
 {{#rows}}<div class="row"><div class="muted">{{label}}</div><div class="wide">{{value}}</div></div>{{/rows}}
 {{> terms}}
 <div class="block">
-  <h2>Customer signature</h2>
+  <h2>Customer signature for {{quoteName}}, {{total}}</h2>
   <div class="columns">
     <div>
       <svg class="signature" viewBox="0 0 ${SIGNATURE_PAD.width} ${SIGNATURE_PAD.height}">
@@ -55,6 +55,7 @@ export function renderAcceptanceHtml(content: AcceptanceContent, locale: Locale)
     bodyTemplate: ACCEPTANCE_TEMPLATE,
     bodyView: {
       total,
+      quoteName: formatQuoteIdentity(quote),
       rows: [
         {
           label: 'Quote',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseDecimal } from '../decimal/parseDecimal';
 import { formatDecimalInput } from '../format/formatDecimal';
 import {
   createDecimalInput,
@@ -55,6 +56,15 @@ export function createMaterialDraft(
   };
 }
 
+/** A length box reads a comma as a decimal separator, but a spool can be `1,000` ft long. */
+function removeDigitGroups(input: LengthInput, locale: Locale): LengthInput {
+  return {
+    ...input,
+    majorUnitText:
+      parseDecimal(input.majorUnitText, locale.decimalSeparator) ?? input.majorUnitText,
+  };
+}
+
 export function createMaterialDraftSchema(
   unitSystem: UnitSystem,
   locale: Locale,
@@ -70,7 +80,10 @@ export function createMaterialDraftSchema(
   };
 
   return z.custom<MaterialDraft>().transform((draft, context) => {
-    const parseField = createFieldParser(draft, context);
+    const parseField = createFieldParser(
+      { ...draft, rollLength: removeDigitGroups(draft.rollLength, locale) },
+      context,
+    );
     const otherWidthUm = parseField('otherWidth', createOptionalLengthInput(widthRule));
     const rollWidthsUm = [...new Set([...draft.rollWidthsUm, otherWidthUm])]
       .filter((widthUm) => typeof widthUm === 'number')

@@ -1,4 +1,3 @@
-import { isSizeEstimated } from '../cutPlan/listRollCuts';
 import {
   getRollStock,
   hasPieceSize,
@@ -7,6 +6,7 @@ import {
 } from '../cutPlan/panelPieces';
 import type { Job } from '../model/job';
 import type { Locale } from '../model/locale';
+import { isSizeEstimated } from '../panels/panelState';
 import { createPanelNotices, type JobNotice } from './JobNotice';
 import { listMissingMaterialNotices, listOversizeNotices } from './panelNotices';
 

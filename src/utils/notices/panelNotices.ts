@@ -36,6 +36,18 @@ export function listKeptDamageNotices({ panels }: Job): JobNotice[] {
   );
 }
 
+/** Respline bills no mesh, which these panels probably need. */
+export function listResplineNotices({ panels }: Job): JobNotice[] {
+  const affectedPanels = panels.filter(
+    ({ action, damage }) => action === 'respline' && ['torn', 'missing', 'worn'].includes(damage),
+  );
+  return createPanelNotices(
+    affectedPanels,
+    `is ${affectedPanels[0]?.damage} but set to Respline, so it gets no mesh.`,
+    'are damaged but set to Respline, so they get no mesh.',
+  );
+}
+
 /** The largest pieces get their arithmetic, and one more notice names the rest. */
 export function listOversizeNotices(job: Job, locale: Locale): JobNotice[] {
   const pieces = listOversizePanels(job).sort(

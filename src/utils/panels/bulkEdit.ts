@@ -1,9 +1,9 @@
-import type { Panel, PanelAttributes } from '../model/panel';
+import type { Panel } from '../model/panel';
 import type { SideName } from './panelSides';
 import { getActionForDamage } from './panelState';
 
 export type Dimension = 'width' | 'height';
-export type PanelChanges = Partial<PanelAttributes>;
+export type PanelChanges = Partial<Omit<Panel, 'id'>>;
 
 /** One change for every selected panel. */
 export type BulkEdit = PanelChanges | { dimension: Dimension; lengthUm: number };

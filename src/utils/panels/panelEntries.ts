@@ -31,6 +31,7 @@ export function createBlankEntry(job: Job, sectionId: string | undefined): Panel
 
 /** A new panel with the shape, size, damage and materials of `entry`. */
 export function createFollowingEntry(
+  job: Job,
   { sectionId, attributes }: PanelEntry,
   savedPanels: Panel[],
 ): PanelEntry {
@@ -40,6 +41,7 @@ export function createFollowingEntry(
     sectionId: savedPanels[0]?.sectionId ?? sectionId,
     attributes: {
       ...attributes,
+      ...getDefaultMaterialIds(job, attributes),
       isStacked: false,
       perimeterUm: null,
       laborOverride: null,

@@ -14,3 +14,7 @@ export function getActionForDamage(damage: Damage, currentAction: PanelAction): 
   if (currentAction !== 'keep' || damage === 'none') return currentAction;
   return damage === 'loose' ? 'respline' : 'rescreen';
 }
+
+export function isSizeEstimated(panel: Panel): boolean {
+  return panel.dimensionSource === 'estimated';
+}

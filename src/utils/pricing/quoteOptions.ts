@@ -26,6 +26,11 @@ export function listOfferedOptions({ options }: Job): [OptionDetails, ...OptionD
   return [firstOption, ...otherOptions];
 }
 
+/** The job that the running total and the Estimate show, as a saved version's total does. */
+export function applyFirstOption(job: Job): Job {
+  return job.options[0] ? applyOption(job, job.options[0]) : job;
+}
+
 /** The user's name for `option`, or else `5 panels with 18×14` or `Full rescreen with 20×20`. */
 export function getOptionName(job: Job, option: OptionDetails): string {
   if (option.name !== '') return option.name;

@@ -1,7 +1,7 @@
 import { createDefaultEstimate } from '../defaults/createDefaultEstimate';
 import type { Job } from '../model/job';
 
-/** A repeat visit: the same customer and measurements, with no damage and today's default pricing. */
+/** A repeat visit: the same customer, measurements and rates, with no damage, charge or discount. */
 export function copyJob(job: Job, now: Date, createId: () => string): Job {
   const projectId = createId();
   const createdAt = now.toISOString();
@@ -30,7 +30,7 @@ export function copyJob(job: Job, now: Date, createId: () => string): Job {
       action: 'keep',
       laborOverride: null,
     })),
-    estimate: createDefaultEstimate(projectId, job.business),
+    estimate: createDefaultEstimate(projectId, job.estimate),
     charges: [],
     options: [],
   };

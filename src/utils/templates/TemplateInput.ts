@@ -45,3 +45,6 @@ export function hasDepth({ kind, wallCount }: Pick<TemplateInput, 'kind' | 'wall
 export function hasRise({ kind }: Pick<TemplateInput, 'kind'>): boolean {
   return kind !== 'lanai' && kind !== 'flat';
 }
+
+/** A mansard needs one bay for each hip and one for the flat top. */
+export const MIN_MANSARD_BAY_COUNTS = { lengthBayCount: 3, depthBayCount: 2 };

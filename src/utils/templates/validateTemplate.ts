@@ -7,12 +7,12 @@ import {
   checkDoorHeight,
   checkDoorWidth,
   checkPanelCount,
-  type CheckResult,
   checkSize,
-  type FieldError,
   formatLimit,
   listFieldErrors,
   MINIMUM_SIZES,
+  type CheckResult,
+  type FieldError,
   type ValidationContext,
 } from './sizeChecks';
 import {
@@ -20,15 +20,15 @@ import {
   hasRise,
   MAX_DOOR_COUNT,
   MAX_WALL_COUNT,
+  MIN_MANSARD_BAY_COUNTS,
   type TemplateInput,
 } from './TemplateInput';
 
 type Results = CheckResult<TemplateInput>[];
 
-/** A mansard needs one bay for each hip and one for the flat top. */
 const AXES = [
-  { name: 'length', sizeField: 'lengthUm', countField: 'lengthBayCount', minMansardBayCount: 3 },
-  { name: 'depth', sizeField: 'depthUm', countField: 'depthBayCount', minMansardBayCount: 2 },
+  { name: 'length', sizeField: 'lengthUm', countField: 'lengthBayCount' },
+  { name: 'depth', sizeField: 'depthUm', countField: 'depthBayCount' },
 ] as const;
 
 type Axis = (typeof AXES)[number];
@@ -43,8 +43,9 @@ function checkCount(noun: string, count: number, minimum: number, maximum: numbe
 }
 
 function checkMansardBays(input: TemplateInput, axis: Axis): string | null {
-  if (input.kind !== 'mansard' || input[axis.countField] >= axis.minMansardBayCount) return null;
-  return `A mansard needs at least ${axis.minMansardBayCount} bays along its ${axis.name}.`;
+  const minimumCount = MIN_MANSARD_BAY_COUNTS[axis.countField];
+  if (input.kind !== 'mansard' || input[axis.countField] >= minimumCount) return null;
+  return `A mansard needs at least ${minimumCount} bays along its ${axis.name}.`;
 }
 
 function checkBayWidth(bayWidthUm: number, context: ValidationContext): string | null {

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { markQuote } from '../../../../src/state/actions/quotes/markQuote';
 import type { Panel } from '../../../../src/utils/model/panel';
 import { buildJob, buildPanels } from '../../../support/builders';
 import { buildCustomArea, buildSize } from '../../../support/buildSizedPanels';
-import { renderProject } from '../../../support/renderApp';
-import { pressButton, toggleCheckbox } from '../../../support/userActions';
+import { createTestDependencies } from '../../../support/createTestDependencies';
+import { buildThreeOptionJob, issueQuote } from '../../../support/quotes';
+import { renderApp, renderProject } from '../../../support/renderApp';
+import { pressButton, pressButtons, toggleCheckbox } from '../../../support/userActions';
 
 async function renderCutList(...overridesList: Partial<Panel>[]) {
   const phone = await renderProject(buildJob({ panels: buildPanels(overridesList) }));
@@ -45,4 +48,14 @@ test('Print sends the crew sheet to the printer', async () => {
   expect(await phone.fileStore.readText(phone.printer.printPdf.mock.calls[0][0])).toContain(
     'Crew sheet',
   );
+});
+
+test('the Cut list starts with the accepted option', async () => {
+  const phone = await createTestDependencies(buildThreeOptionJob());
+  await markQuote(phone, await issueQuote(phone), { status: 'accepted', optionIndex: 1 });
+  await renderApp({ services: phone });
+
+  await pressButtons(/Edited/, 'Cut list');
+
+  expect(screen.getByText('Pet mesh, 96″ wide')).toBeOnTheScreen();
 });

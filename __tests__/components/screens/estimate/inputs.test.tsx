@@ -123,3 +123,25 @@ test('a failed write keeps the typed text beside its error', async () => {
   expect(screen.getByLabelText('Rate per panel')).toHaveDisplayValue('80');
   expect(screen.getByRole('alert')).toHaveTextContent(/Nothing was saved/);
 });
+
+test('retyping an area rate keeps its unit', async () => {
+  const phone = await renderTwoPanels(
+    { laborMode: 'perArea', areaRate: '1.5' },
+    { units: 'metric' },
+  );
+
+  await enterText('Rate per sq ft', '');
+  await enterText('Rate per sq ft', '1.75');
+
+  expect((await readJob(phone)).estimate).toMatchObject({ areaRate: '1.75', areaRateUnit: 'sqft' });
+});
+
+test('a refused discount is quoted once the subtotal covers it', async () => {
+  const phone = await renderTwoPanels({ discountType: 'fixed' });
+  await enterText('Discount', '200');
+
+  await enterText('Rate per panel', '300');
+  await pressButton('Create quote');
+
+  expect(extractText(readShownPdf(phone))).toContain('Total $400.00');
+});

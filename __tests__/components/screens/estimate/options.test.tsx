@@ -33,3 +33,21 @@ test('an edited name replaces the generated one', async () => {
 
   expect(screen.getByText('Premium')).toBeOnTheScreen();
 });
+
+test('the total is that of the first option', async () => {
+  const job = buildThreeOptionJob();
+
+  await renderEstimate({ ...job, options: job.options.slice(2) });
+
+  expect(screen.getByLabelText('Total $225.00')).toBeOnTheScreen();
+});
+
+test('an option with the mesh that every panel already has is refused', async () => {
+  await renderEstimate({ ...buildThreeOptionJob(), options: [] });
+
+  await pressButton(/^Add an option/);
+  await selectChoice('18×14 charcoal');
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/already offers this/);
+});

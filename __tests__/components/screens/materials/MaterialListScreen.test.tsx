@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { Material } from '../../../../src/utils/model/material';
-import { buildJob, buildMesh, inchesToUm } from '../../../support/builders';
+import { buildJob, buildMesh, buildSpline, feetToUm, inchesToUm } from '../../../support/builders';
 import { createTestDependencies, readJob } from '../../../support/createTestDependencies';
 import { renderApp } from '../../../support/renderApp';
 import {
@@ -65,4 +65,14 @@ test('an archived mesh leaves the picker', async () => {
   await pressButtons(/Edited/, 'Add panel to Front wall', 'Mesh: None');
 
   expect(screen.queryByRole('radio', { name: '18×14 charcoal' })).toBeNull();
+});
+
+test('a spool length typed as 1,000 ft is a thousand feet', async () => {
+  const phone = await renderMaterials([buildSpline({ rollLengthUm: feetToUm(500) })]);
+
+  await pressButton(/^Flat spline/);
+  await enterText('Spool length, feet', '1,000');
+  await pressButton('Save');
+
+  expect((await readJob(phone)).materials).toMatchObject([{ rollLengthUm: feetToUm(1_000) }]);
 });

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildJob, feetToUm } from '../../../support/builders';
 import { readJob, type TestDependencies } from '../../../support/createTestDependencies';
 import { renderProject } from '../../../support/renderApp';
 import {
   enterText,
+  focusField,
   pressButton,
   pressButtons,
   pressKeys,
@@ -126,4 +127,40 @@ describe('a failed write', () => {
 
     expect((await readJob(phone)).panels).toMatchObject([{ heightUm: feetToUm(8) }]);
   });
+});
+
+test('a double tap on Save and add next saves one panel', async () => {
+  const phone = await enterFirstPanel();
+  jest.spyOn(phone.clock, 'getCurrentTime').mockReturnValue(new Date(2027, 0, 7));
+
+  await pressButtons('Save and add next', 'Save and add next');
+
+  expect((await readJob(phone)).panels).toHaveLength(1);
+});
+
+test('typing replaces the text of a box that is focused again', async () => {
+  await enterFirstPanel();
+  fireEvent(screen.getByLabelText('Height, feet'), 'blur');
+
+  await focusField('Height, feet');
+  await pressKeys('7');
+
+  expect(screen.getByLabelText('Height, feet')).toHaveDisplayValue('7');
+});
+
+test('the return key moves to the next box', async () => {
+  await enterFirstPanel();
+
+  fireEvent(screen.getByLabelText('Height, feet'), 'submitEditing');
+  await pressKeys('3');
+
+  expect(screen.getByLabelText('Height, inches')).toHaveDisplayValue('3');
+});
+
+test('the back button of Android hides the keypad', async () => {
+  const phone = await enterFirstPanel();
+
+  await act(async () => phone.backButton.pressButton());
+
+  expect(screen.queryByLabelText('Length keypad')).toBeNull();
 });

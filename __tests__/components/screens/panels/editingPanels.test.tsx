@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { Panel } from '../../../../src/utils/model/panel';
-import { buildJob, buildPanels } from '../../../support/builders';
+import { buildJob, buildPanels, feetToUm } from '../../../support/builders';
 import { buildSize } from '../../../support/buildSizedPanels';
 import { readJob } from '../../../support/createTestDependencies';
 import { enterText, pressButton, pressButtons, selectChoice } from '../../../support/userActions';
@@ -93,4 +93,13 @@ test('a piece that fits no roll is flagged while typing', async () => {
   expect(
     screen.getByText('F1 needs 106″ (102″ + 2 × 2″). Your widest roll is 96″.'),
   ).toBeOnTheScreen();
+});
+
+test('resizing a panel clears the perimeter that was typed for its old size', async () => {
+  const phone = await renderPanels({ shape: 'tri', perimeterUm: feetToUm(24) });
+
+  await enterText('Base, feet', '16');
+  await pressButton('Save');
+
+  expect((await readJob(phone)).panels).toMatchObject([{ perimeterUm: null }]);
 });

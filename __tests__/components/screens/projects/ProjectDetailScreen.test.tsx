@@ -102,3 +102,12 @@ test('a template creates panels that show as estimated', async () => {
 
   expect(screen.getByText('14 panels · 14 estimated')).toBeOnTheScreen();
 });
+
+test('a small mansard gets valid bay counts', async () => {
+  await renderProject(buildJob({ sections: [] }));
+
+  await pressButton('Start from a template');
+  await pressKeys('1 2 Next Next 1 0');
+
+  expect(screen.getByText(/^\d+ panels · /)).toBeOnTheScreen();
+});

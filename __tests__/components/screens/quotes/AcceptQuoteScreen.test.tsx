@@ -1,8 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createPhone } from '../../../support/backups';
 import { buildBusiness } from '../../../support/builders';
+import { buildFullDataset } from '../../../support/datasetBuilders';
 import { buildThreeOptionJob, extractText } from '../../../support/quotes';
-import { enterText, pressButton, selectChoice, settleUpdates } from '../../../support/userActions';
+import { renderApp } from '../../../support/renderApp';
+import {
+  enterText,
+  pressButton,
+  pressButtons,
+  selectChoice,
+  settleUpdates,
+} from '../../../support/userActions';
 import { readShownPdf, renderSavedQuote } from '../../../support/userFlows';
 
 async function renderAcceptance() {
@@ -61,4 +70,13 @@ test('an accidental touch is not a signature', async () => {
   await pressButton('Accept quote');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Sign in the box with your finger.');
+});
+
+test('changing the status of a signed version asks first', async () => {
+  await renderApp({ services: await createPhone(buildFullDataset()) });
+
+  await pressButtons(/Edited/, 'Quotes', 'Mark v1 as');
+  await selectChoice('Sent');
+
+  expect(screen.getByRole('heading', { name: 'Change a signed quote?' })).toBeOnTheScreen();
 });

@@ -24,11 +24,13 @@ import { ListRow } from '../../ui/ListRow';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { VirtualList } from '../../ui/VirtualList';
 import { JobNoticeList } from '../notices/JobNoticeList';
 import { DeliveryButtons } from '../quotes/DeliveryButtons';
 import { CutDrawing } from './CutDrawing';
+import { useCutListOption } from './useCutListOption';
 
 function RowsCard({ title, rows }: { title: string; rows: CutListRow[] }): ReactElement | null {
   if (rows.length === 0) return null;
@@ -58,7 +60,8 @@ function CutListView({ job }: { job: Job }): ReactElement {
   const locale = useLocale();
   const navigation = useStackNavigation();
   const runDeliverCrewSheet = useAction(deliverCrewSheet);
-  const cutList = useMemo(() => formatCutList(job, locale), [job, locale]);
+  const { optionJob, optionIndex, setOptionIndex } = useCutListOption(job);
+  const cutList = useMemo(() => formatCutList(optionJob, locale), [optionJob, locale]);
   const header = (
     <ScreenHeader
       title="Cut list"
@@ -66,7 +69,7 @@ function CutListView({ job }: { job: Job }): ReactElement {
     />
   );
 
-  if (!job.panels.some(isMarkedForWork)) {
+  if (!optionJob.panels.some(isMarkedForWork)) {
     return (
       <Screen>
         {header}
@@ -87,7 +90,7 @@ function CutListView({ job }: { job: Job }): ReactElement {
       footer={
         <DeliveryButtons
           shareVariant="primary"
-          onDeliver={(method) => runDeliverCrewSheet(method, job)}
+          onDeliver={(method) => runDeliverCrewSheet(method, optionJob)}
         />
       }
     >
@@ -95,6 +98,17 @@ function CutListView({ job }: { job: Job }): ReactElement {
       <VirtualList
         ListHeaderComponent={
           <Column gap="md" style={{ paddingBottom: SPACING.md }}>
+            {job.options.length > 1 && (
+              <SegmentedControl
+                label="Option to cut for"
+                choices={job.options.map((_, index) => ({
+                  value: index,
+                  label: `Option ${index + 1}`,
+                }))}
+                value={optionIndex}
+                onChange={setOptionIndex}
+              />
+            )}
             <RowsCard title="To load" rows={cutList.loadRows} />
             <JobNoticeList job={job} notices={cutList.notices} />
             <RowsCard title="Not on a roll" rows={cutList.unplannedRows} />

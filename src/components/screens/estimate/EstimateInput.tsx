@@ -54,20 +54,24 @@ export function EstimateInput<Value extends DecimalString | null>(
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
-  const lastSaveRef = useRef(Promise.resolve(true));
+  const lastEditRef = useRef<{ text: string; isSaved: Promise<boolean> }>(null);
   const restoreValueRef = useRef<() => Promise<void>>(null);
 
   const resetInput = useCallback(() => {
     setTypedText(null);
     setErrorMessage(undefined);
-    lastSaveRef.current = Promise.resolve(true);
+    lastEditRef.current = null;
     restoreValueRef.current = null;
   }, []);
   // Another screen can change the stored value.
   useFocusEffect(useCallback(() => resetInput, [resetInput]));
   useImperativeHandle(ref, () => ({
     focus: () => inputRef.current?.focus(),
-    waitUntilSaved: () => lastSaveRef.current,
+    // Refused text is tried again, because its limit or the storage may have changed.
+    waitUntilSaved: async () => {
+      const edit = lastEditRef.current;
+      return !edit || (await edit.isSaved) || saveText(edit.text);
+    },
   }));
 
   async function saveText(text: string): Promise<boolean> {
@@ -87,7 +91,7 @@ export function EstimateInput<Value extends DecimalString | null>(
 
   function changeText(text: string): void {
     setTypedText(text);
-    lastSaveRef.current = saveText(text);
+    lastEditRef.current = { text, isSaved: saveText(text) };
   }
 
   function finishEditing(): void {

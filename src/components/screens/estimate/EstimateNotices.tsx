@@ -6,6 +6,7 @@ import { formatPercent } from '../../../utils/format/formatDecimal';
 import type { Job } from '../../../utils/model/job';
 import { listEstimateWarnings } from '../../../utils/notices/listEstimateWarnings';
 import { isMarkedForWork } from '../../../utils/panels/panelState';
+import { applyFirstOption } from '../../../utils/pricing/quoteOptions';
 import { useDialogs } from '../../dialogs/useDialogs';
 import { useStackNavigation } from '../../navigation/routes';
 import { Notice } from '../../ui/Notice';
@@ -23,19 +24,22 @@ export function EstimateNotices({ job, editor }: Props): ReactElement {
 
   return (
     <>
-      {!job.panels.some(isMarkedForWork) && job.charges.length === 0 && (
+      {!applyFirstOption(job).panels.some(isMarkedForWork) && job.charges.length === 0 && (
         <Notice
           tone="primary"
           message="No panel is set to Rescreen or Respline. Mark some, or add a job charge."
-          action={{ label: 'Panels', onPress: () => navigation.goBack() }}
+          action={{
+            label: 'Panels',
+            onPress: () => navigation.popTo('ProjectDetail', { projectId: job.project.id }),
+          }}
         />
       )}
-      {warnings.missingLabor.map(({ message, fieldName }) => (
+      {warnings.inputWarnings.map(({ message, fieldName }) => (
         <Notice
           key={message}
           tone="warning"
           message={message}
-          action={{ label: 'Enter', onPress: () => editor.focusInput(fieldName) }}
+          action={{ label: 'Fix', onPress: () => editor.focusInput(fieldName) }}
         />
       ))}
       <JobNoticeList job={job} notices={[...warnings.missingMaterials, ...warnings.advisories]} />

@@ -7,6 +7,7 @@ import { formatMoney } from '../../../utils/format/formatMoney';
 import type { Job } from '../../../utils/model/job';
 import { isMarkedForWork } from '../../../utils/panels/panelState';
 import { priceJob } from '../../../utils/pricing/priceJob';
+import { applyFirstOption } from '../../../utils/pricing/quoteOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
@@ -23,14 +24,18 @@ import { TotalsCard } from './TotalsCard';
 import { useEstimateEditor } from './useEstimateEditor';
 
 function EstimateView({ job }: { job: Job }): ReactElement {
-  const { project, business, panels } = job;
+  const pricedJob = useMemo(() => applyFirstOption(job), [job]);
+  const { project, business, panels, options } = pricedJob;
   const locale = useLocale();
   const editor = useEstimateEditor(project.id);
-  const result = useMemo(() => priceJob(job), [job]);
+  const result = useMemo(() => priceJob(pricedJob), [pricedJob]);
   const { lines, totals } = result;
 
   const footer = (
-    <TotalBar label="Total" amountText={formatMoney(totals.total, business.currency, locale)}>
+    <TotalBar
+      label={options.length > 1 ? 'Option 1 total' : 'Total'}
+      amountText={formatMoney(totals.total, business.currency, locale)}
+    >
       <CreateQuoteButton projectId={project.id} editor={editor} />
     </TotalBar>
   );

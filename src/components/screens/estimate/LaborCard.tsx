@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useLocale } from '../../../state/hooks/useServices';
 import { LABOR_MODE_LABELS, UNIT_LABELS } from '../../../utils/format/labels';
 import {
@@ -26,7 +26,11 @@ export function LaborCard({ job, lines, editor }: Props): ReactElement {
   const { estimate } = job;
   const { laborMode } = estimate;
   const rateField = RATE_FIELDS[laborMode];
-  const areaRateUnit = getAreaRateUnit(estimate, job.project.units);
+  // The unit is state so that clearing a rate to retype it does not change its unit.
+  const [areaRateUnit, setAreaRateUnit] = useState(getAreaRateUnit(estimate, job.project.units));
+  if (estimate.areaRate !== null && estimate.areaRateUnit !== areaRateUnit) {
+    setAreaRateUnit(estimate.areaRateUnit);
+  }
   const rateUnitLabel = { perPanel: 'panel', perArea: UNIT_LABELS[areaRateUnit], hourly: 'hour' }[
     laborMode
   ];

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useLocale } from '../../../state/hooks/useServices';
 import { isZero } from '../../../utils/decimal/arithmetic';
 import { formatMoney } from '../../../utils/format/formatMoney';
@@ -11,11 +12,13 @@ import { Card } from '../../ui/Card';
 import { listChoices } from '../../ui/choices';
 import { DividedList } from '../../ui/DividedList';
 import { ListRow } from '../../ui/ListRow';
-import { Notice } from '../../ui/Notice';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { EstimateInput } from './EstimateInput';
 import type { EstimateEditor } from './useEstimateEditor';
+
+// Without a definite width, Yoga lets the segments grow to the width of the screen.
+const DISCOUNT_TYPE_WIDTH = 112;
 
 type Props = { job: Job; totals: Totals; editor: EstimateEditor };
 
@@ -40,15 +43,17 @@ export function TotalsCard({ job, totals, editor }: Props): ReactElement {
           schema={createDiscountInput(discountType, totals.subtotal, currency, locale)}
           onSave={(discountValue) => editor.saveChanges({ discountType, discountValue })}
         >
-          <SegmentedControl
-            label="Discount type"
-            choices={listChoices({ percent: '%', fixed: currency })}
-            value={discountType}
-            onChange={(newType) =>
-              newType !== discountType &&
-              editor.applyChanges({ discountType: newType, discountValue: '0' })
-            }
-          />
+          <View style={{ width: DISCOUNT_TYPE_WIDTH }}>
+            <SegmentedControl
+              label="Discount type"
+              choices={listChoices({ percent: '%', fixed: currency })}
+              value={discountType}
+              onChange={(newType) =>
+                newType !== discountType &&
+                editor.applyChanges({ discountType: newType, discountValue: '0' })
+              }
+            />
+          </View>
         </EstimateInput>
         <EstimateInput
           ref={editor.registerInput('tax')}
@@ -72,12 +77,6 @@ export function TotalsCard({ job, totals, editor }: Props): ReactElement {
           />
         )}
       </DividedList>
-      {totals.isDiscountCapped && (
-        <Notice
-          tone="warning"
-          message={`The discount is now more than the subtotal, so only ${discountText} is taken off.`}
-        />
-      )}
     </Card>
   );
 }

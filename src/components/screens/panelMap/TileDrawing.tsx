@@ -8,7 +8,7 @@ import { HATCH_PATTERN } from '../../../utils/panelMap/hatchPattern';
 import { FRAME_COLOR, PANEL_COLORS, type PanelState } from '../../../utils/panelMap/panelColors';
 import type { PanelMapTile } from '../../../utils/panelMap/splitIntoTiles';
 import { SELECTED_PANEL_COLORS } from '../../theme/colors';
-import { FONTS } from '../../theme/typography';
+import { EXPLICIT_FONT_WEIGHTS, FONTS } from '../../theme/typography';
 
 export const FRAME_WIDTH = 2;
 
@@ -28,6 +28,7 @@ function renderLabel({ panel, label }: PanelMapCell): ReactElement {
       y={label.y}
       fontSize={label.fontSize}
       fontFamily={FONTS.bold}
+      fontWeight={EXPLICIT_FONT_WEIGHTS?.bold}
       textAnchor="middle"
     >
       {label.text}

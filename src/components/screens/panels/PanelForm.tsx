@@ -1,9 +1,9 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { savePanel } from '../../../state/actions/panels/savePanel';
 import { useAction } from '../../../state/hooks/useAction';
 import { usePhotoImport } from '../../../state/hooks/usePhotoImport';
-import { useLocale } from '../../../state/hooks/useServices';
+import { useClock, useLocale } from '../../../state/hooks/useServices';
 import { formatList, joinDetails } from '../../../utils/format/formatList';
 import type { Job } from '../../../utils/model/job';
 import type { Panel } from '../../../utils/model/panel';
@@ -30,6 +30,8 @@ import { PanelFields } from './PanelFields';
 import { PanelStepper } from './PanelStepper';
 import { useDeletePanels } from './useDeletePanels';
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 type Props = {
   job: Job;
   projectPhotos: Photo[];
@@ -51,6 +53,8 @@ export function PanelForm({
   const projectId = job.project.id;
   const { panelId } = entry;
   const locale = useLocale();
+  const clock = useClock();
+  const [openedAt] = useState(() => clock.getCurrentTime());
   const runSavePanel = useAction(savePanel);
   const confirmAndDelete = useDeletePanels(projectId);
   const form = useDraftForm(
@@ -84,6 +88,16 @@ export function PanelForm({
     });
   }
 
+  /** The second tap of a double tap reaches the form that the first one opened. */
+  function isRepeatedTap(): boolean {
+    const elapsedMs = clock.getCurrentTime().getTime() - openedAt.getTime();
+    return savedPanels.length > 0 && !isDirty && elapsedMs < DOUBLE_TAP_INTERVAL_MS;
+  }
+
+  function openFollowingEntry(editedEntry: PanelEntry, panels: Panel[]): void {
+    onOpenEntry(createFollowingEntry(job, editedEntry, panels), panels);
+  }
+
   async function openDuplicate(editedEntry: PanelEntry): Promise<void> {
     const copies = await runSavePanel(projectId, createDuplicateEntry(editedEntry));
     onOpenEntry(createStoredEntry(copies[0], []), copies);
@@ -98,11 +112,7 @@ export function PanelForm({
       <Button
         label="Save and add next"
         variant="tonal"
-        onPress={() =>
-          submitPanel((editedEntry, panels) =>
-            onOpenEntry(createFollowingEntry(editedEntry, panels), panels),
-          )
-        }
+        onPress={() => !isRepeatedTap() && submitPanel(openFollowingEntry)}
       />
       <Button label="Save" onPress={() => submitPanel(onClose)} />
     </FillRow>
@@ -125,7 +135,7 @@ export function PanelForm({
           onOpen={(panel) =>
             submitPanel((_, panels) => onOpenEntry(createStoredEntry(panel, projectPhotos), panels))
           }
-          onDuplicate={() => submitPanel(openDuplicate)}
+          onDuplicate={() => !isRepeatedTap() && submitPanel(openDuplicate)}
         />
       )}
       <PanelFields

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useLocale } from '../../../state/hooks/useServices';
 import { UNIT_LABELS } from '../../../utils/format/labels';
+import { EMPTY_LENGTH_INPUT } from '../../../utils/input/lengthInput';
 import type { Job } from '../../../utils/model/job';
-import type { PanelEntry } from '../../../utils/panels/panelDraft';
+import type { PanelDraft, PanelEntry } from '../../../utils/panels/panelDraft';
 import { listPanelSides } from '../../../utils/panels/panelSides';
 import { UNIT_SYSTEMS } from '../../../utils/units/unitSizes';
 import { DecimalField } from '../../forms/DecimalField';
@@ -31,6 +33,15 @@ export function SizeCard({ job, entry }: { job: Job; entry: PanelEntry }): React
   const { target } = useKeypad();
   const isNarrowWindow = useIsNarrowWindow();
   const sides = listPanelSides(draft);
+  const { getFieldState, setValue } = useFormContext<PanelDraft>();
+
+  /** A perimeter that was measured for the previous size no longer applies. */
+  function clearStoredPerimeter(): void {
+    if (entry.attributes.perimeterUm !== null && !getFieldState('perimeterUm').isDirty) {
+      setValue('perimeterUm', EMPTY_LENGTH_INPUT, { shouldDirty: true });
+    }
+  }
+
   return (
     <Card>
       <Row gap="md">
@@ -47,6 +58,7 @@ export function SizeCard({ job, entry }: { job: Job; entry: PanelEntry }): React
               label={label}
               unitSystem={unitSystem}
               nextFieldName={sides[index + 1]?.name}
+              onChange={clearStoredPerimeter}
               isPrefilled={
                 entry.panelId === null || entry.attributes.dimensionSource === 'estimated'
               }
@@ -55,6 +67,7 @@ export function SizeCard({ job, entry }: { job: Job; entry: PanelEntry }): React
           {shape === 'custom' && (
             <DecimalField
               name="customAreaUm2"
+              onChangeText={clearStoredPerimeter}
               label="Panel area"
               suffix={UNIT_LABELS[UNIT_SYSTEMS[unitSystem].areaUnit]}
             />

@@ -26,25 +26,25 @@ export function createSceneGesture(
       cameraStore.setCamera(orbitCamera(cameraStore.getCamera(), { x: changeX, y: changeY }));
     });
 
-  let startPoint: Point = { x: 0, y: 0 };
-  let previousPoint = startPoint;
+  // The worklets plugin gives each callback its own copy of a variable, so they share an object.
+  const focalPoints = { start: { x: 0, y: 0 }, previous: { x: 0, y: 0 } };
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onStart(({ focalX, focalY }) => {
-      startPoint = { x: focalX, y: focalY };
-      previousPoint = startPoint;
+      focalPoints.start = { x: focalX, y: focalY };
+      focalPoints.previous = focalPoints.start;
     })
     .onChange(({ focalX, focalY, scaleChange, numberOfPointers }) => {
       // When one finger lifts, the focal point jumps to the other.
       if (numberOfPointers < 2) return;
       const point = { x: focalX, y: focalY };
-      const viewport = findNearestViewport(viewports, startPoint);
+      const viewport = findNearestViewport(viewports, focalPoints.start);
       const step = {
         scaleChange,
-        previousFocalPoint: getOffsetFromCenter(viewport, previousPoint),
+        previousFocalPoint: getOffsetFromCenter(viewport, focalPoints.previous),
         focalPoint: getOffsetFromCenter(viewport, point),
       };
-      previousPoint = point;
+      focalPoints.previous = point;
       cameraStore.setCamera(zoomCamera(cameraStore.getCamera(), step, viewport));
     });
 

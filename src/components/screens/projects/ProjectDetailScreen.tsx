@@ -9,6 +9,7 @@ import { formatMoney } from '../../../utils/format/formatMoney';
 import { ENCLOSURE_TYPE_LABELS } from '../../../utils/format/labels';
 import type { Job } from '../../../utils/model/job';
 import { calculateRunningTotal } from '../../../utils/pricing/priceJob';
+import { applyFirstOption } from '../../../utils/pricing/quoteOptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
@@ -40,9 +41,9 @@ function ProjectDetail({
   const [view, setView] = usePreference<SectionView>('sectionView', ['map', 'list']);
   const selection = usePanelSelection(route.params.selectedPanelIds);
   const isSelecting = selection.selectedIds !== null;
-  const { applyEdit, undoNotice } = useBulkEdit(project.id);
-  const showProjectMenu = useProjectMenu(job, applyEdit);
-  const runningTotal = useMemo(() => calculateRunningTotal(job), [job]);
+  const bulkEditor = useBulkEdit(project.id);
+  const showProjectMenu = useProjectMenu(job, bulkEditor);
+  const runningTotal = useMemo(() => calculateRunningTotal(applyFirstOption(job)), [job]);
 
   const header = (
     <Column gap="md" style={{ paddingBottom: SPACING.md }}>
@@ -68,8 +69,8 @@ function ProjectDetail({
   );
   const footer = (
     <>
-      {undoNotice}
-      {isSelecting && <SelectionBar job={job} selection={selection} applyEdit={applyEdit} />}
+      {bulkEditor.undoNotice}
+      {isSelecting && <SelectionBar job={job} selection={selection} bulkEditor={bulkEditor} />}
       <TotalBar
         label="Running total"
         amountText={formatMoney(runningTotal, business.currency, locale)}

@@ -14,14 +14,14 @@ import type { Job } from '../../../utils/model/job';
 import { useDialogs } from '../../dialogs/useDialogs';
 import { useStackNavigation } from '../../navigation/routes';
 import { listChoices } from '../../ui/choices';
-import type { ApplyBulkEdit } from '../selection/useBulkEdit';
+import type { BulkEditor } from '../selection/useBulkEdit';
 
 /** Returns the function that opens the menu. */
-export function useProjectMenu(job: Job, applyEdit: ApplyBulkEdit): () => void {
+export function useProjectMenu(job: Job, { applyEdit }: BulkEditor): () => void {
   const { project, sections, panels } = job;
   const projectId = project.id;
   const navigation = useStackNavigation();
-  const { showMenu, confirmAction, reportFailure } = useDialogs();
+  const { showMenu, showMessage, confirmAction, reportFailure } = useDialogs();
   const runUpdateProject = useAction(updateProject);
   const runDuplicateProject = useAction(duplicateProject);
   const runDeleteProject = useAction(deleteProject);
@@ -37,6 +37,10 @@ export function useProjectMenu(job: Job, applyEdit: ApplyBulkEdit): () => void {
 
   async function openDuplicate(): Promise<void> {
     navigation.replace('ProjectDetail', { projectId: await runDuplicateProject(projectId) });
+    await showMessage(
+      'This is the copy',
+      'It has the measurements and rates, ready for new damage. The original project is unchanged.',
+    );
   }
 
   async function confirmDeletion(): Promise<void> {

@@ -1,11 +1,12 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
-import { markQuote } from '../../../state/actions/quotes/markQuote';
+import { markQuote, type QuoteMark } from '../../../state/actions/quotes/markQuote';
 import { useAction } from '../../../state/hooks/useAction';
+import type { SavedQuote } from '../../../state/hooks/useQuotes';
 import { useLocale } from '../../../state/hooks/useServices';
 import { formatMoney } from '../../../utils/format/formatMoney';
 import { QUOTE_STATUS_LABELS } from '../../../utils/format/labels';
-import type { QuoteStatus, QuoteVersion } from '../../../utils/model/quoteVersion';
+import type { QuoteStatus } from '../../../utils/model/quoteVersion';
 import { formatQuoteIdentity } from '../../../utils/quotes/quoteNumber';
 import { useDialogs } from '../../dialogs/useDialogs';
 import { Button } from '../../ui/Button';
@@ -13,24 +14,37 @@ import { listChoices } from '../../ui/choices';
 
 const STATUS_CHOICES = listChoices(QUOTE_STATUS_LABELS);
 
-export function QuoteStatusButton({ quote }: { quote: QuoteVersion }): ReactElement {
+export function QuoteStatusButton({ quote, acceptances }: SavedQuote): ReactElement {
   const locale = useLocale();
-  const { showMenu, reportFailure } = useDialogs();
+  const { showMenu, confirmAction, reportFailure } = useDialogs();
   const runMarkQuote = useAction(markQuote);
   const { options } = quote.snapshot;
 
-  function markAccepted(optionIndex: number): Promise<unknown> {
-    return reportFailure(runMarkQuote(quote, { status: 'accepted', optionIndex }));
+  async function confirmMark(mark: QuoteMark): Promise<boolean> {
+    const signature = acceptances.find(
+      ({ optionIndex }) => optionIndex === quote.acceptedOptionIndex,
+    );
+    if (!signature || (mark.status === 'accepted' && mark.optionIndex === signature.optionIndex))
+      return true;
+    return confirmAction({
+      title: 'Change a signed quote?',
+      message: `What ${signature.signerName} signed will no longer count as accepted. The signed PDF is kept.`,
+      confirmLabel: 'Change it',
+    });
   }
 
-  function selectStatus(status: QuoteStatus): Promise<unknown> {
-    if (status !== 'accepted') return reportFailure(runMarkQuote(quote, { status }));
-    if (options.length === 1) return markAccepted(0);
+  async function applyMark(mark: QuoteMark): Promise<void> {
+    if (await confirmMark(mark)) await reportFailure(runMarkQuote(quote, mark));
+  }
+
+  function selectStatus(status: QuoteStatus): Promise<void> {
+    if (status !== 'accepted') return applyMark({ status });
+    if (options.length === 1) return applyMark({ status, optionIndex: 0 });
     const items = options.map(({ name, totals }, index) => ({
       label: `Option ${index + 1}: ${name}`,
       detail: formatMoney(totals.total, quote.currency, locale),
       isSelected: index === quote.acceptedOptionIndex,
-      onSelect: () => markAccepted(index),
+      onSelect: () => applyMark({ status, optionIndex: index }),
     }));
     return showMenu('Which option was accepted?', items);
   }

@@ -46,7 +46,7 @@ export function QuoteVersionCard({ quote, acceptances }: SavedQuote): ReactEleme
       </Row>
       <AcceptanceLinks quote={quote} acceptances={acceptances} />
       <DeliveryButtons isCompact onDeliver={(method) => runDeliverQuote(method, quote)}>
-        <QuoteStatusButton quote={quote} />
+        <QuoteStatusButton quote={quote} acceptances={acceptances} />
       </DeliveryButtons>
     </Card>
   );

@@ -26,7 +26,7 @@ function QuoteFooter({ quote, acceptances }: SavedQuote): ReactElement {
     <>
       <Row canWrap isSpread>
         <QuoteBadges quote={quote} />
-        <QuoteStatusButton quote={quote} />
+        <QuoteStatusButton quote={quote} acceptances={acceptances} />
       </Row>
       <AcceptanceLinks quote={quote} acceptances={currentAcceptances} />
       <DeliveryButtons onDeliver={(method) => runDeliverQuote(method, quote)}>

@@ -1,21 +1,27 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useBackButtonPress } from '../../../state/hooks/useBackButtonPress';
+import { splitIntoChunks } from '../../../utils/collections/splitIntoChunks';
 import type { Job } from '../../../utils/model/job';
 import { Button } from '../../ui/Button';
+import { ChipRow } from '../../ui/ChipRow';
 import { FillRow } from '../../ui/FillRow';
 import { Text } from '../../ui/Text';
-import type { ApplyBulkEdit } from './useBulkEdit';
+import type { BulkEditor } from './useBulkEdit';
 import type { PanelSelection } from './usePanelSelection';
 import { useSelectionActions } from './useSelectionActions';
 
 const BUTTONS_PER_ROW = 4;
+/** With larger text the rows wrap and leave no room for the panels. */
+const MAX_FONT_SCALE_FOR_ROWS = 1.3;
 
-type Props = { job: Job; selection: PanelSelection; applyEdit: ApplyBulkEdit };
+type Props = { job: Job; selection: PanelSelection; bulkEditor: BulkEditor };
 
-export function SelectionBar({ job, selection, applyEdit }: Props): ReactElement {
+export function SelectionBar({ job, selection, bulkEditor }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const panels = job.panels.filter(({ id }) => selection.selectedIds?.has(id));
-  const actions = useSelectionActions(job, panels, applyEdit);
+  const actions = useSelectionActions(job, panels, bulkEditor);
   useBackButtonPress(selection.stopSelecting, useIsFocused());
   const buttons = actions.map(({ label, onSelect }) => (
     <Button
@@ -32,8 +38,15 @@ export function SelectionBar({ job, selection, applyEdit }: Props): ReactElement
       <Text aria-live="polite" variant="captionStrong">
         {panels.length === 0 ? 'Tap panels to select them' : `${panels.length} selected`}
       </Text>
-      <FillRow>{buttons.slice(0, BUTTONS_PER_ROW)}</FillRow>
-      <FillRow>{buttons.slice(BUTTONS_PER_ROW)}</FillRow>
+      {fontScale > MAX_FONT_SCALE_FOR_ROWS ? (
+        <ChipRow label="Edit the selected panels" isScrollable>
+          {buttons}
+        </ChipRow>
+      ) : (
+        splitIntoChunks(buttons, BUTTONS_PER_ROW).map((rowButtons, index) => (
+          <FillRow key={index}>{rowButtons}</FillRow>
+        ))
+      )}
     </>
   );
 }

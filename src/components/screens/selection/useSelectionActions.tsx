@@ -1,6 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { movePanels } from '../../../state/actions/panels/movePanels';
-import { useAction } from '../../../state/hooks/useAction';
 import { formatCount } from '../../../utils/format/formatCount';
 import {
   DAMAGE_LABELS,
@@ -14,27 +12,22 @@ import type { Panel } from '../../../utils/model/panel';
 import type { Dimension, PanelChanges } from '../../../utils/panels/bulkEdit';
 import type { MenuItem } from '../../dialogs/MenuDialog';
 import { useDialogs } from '../../dialogs/useDialogs';
-import { type Choice, listChoices, listRowChoices } from '../../ui/choices';
+import { listChoices, listRowChoices, type Choice } from '../../ui/choices';
 import { useMaterialDialog } from '../materials/MaterialDialog';
 import { useDeletePanels } from '../panels/useDeletePanels';
 import { DimensionDialog } from './DimensionDialog';
-import type { ApplyBulkEdit } from './useBulkEdit';
+import type { BulkEditor } from './useBulkEdit';
 
 /** What select mode can do to `panels`. */
-export function useSelectionActions(
-  job: Job,
-  panels: Panel[],
-  applyEdit: ApplyBulkEdit,
-): MenuItem[] {
+export function useSelectionActions(job: Job, panels: Panel[], bulkEditor: BulkEditor): MenuItem[] {
   const { project, business, sections } = job;
   const { showMenu, showDialog, reportFailure } = useDialogs();
   const openMaterialDialog = useMaterialDialog(project.units, business.currency);
   const confirmAndDelete = useDeletePanels(project.id);
-  const runMovePanels = useAction(movePanels);
   const countText = formatCount(panels.length, 'panel');
 
   function setField(field: keyof PanelChanges, value: string): void {
-    void reportFailure(applyEdit(panels, { [field]: value }));
+    void reportFailure(bulkEditor.applyEdit(panels, { [field]: value }));
   }
 
   function showFieldMenu(
@@ -68,19 +61,22 @@ export function useSelectionActions(
         title={`Set the ${dimension} of ${countText}`}
         dimension={dimension}
         unitSystem={project.units}
-        onSave={(lengthUm) => applyEdit(panels, { dimension, lengthUm })}
+        onSave={(lengthUm) => bulkEditor.applyEdit(panels, { dimension, lengthUm })}
         onClose={closeDialog}
       />
     ));
   }
 
   function showSectionMenu(): void {
-    const panelIds = panels.map(({ id }) => id);
-    const items = sections.map(({ id, name }) => ({
-      label: name,
-      onSelect: () => reportFailure(runMovePanels(project.id, panelIds, id)),
+    const items = sections.map((section) => ({
+      label: section.name,
+      onSelect: () => reportFailure(bulkEditor.applyMove(panels, section)),
     }));
     void showMenu(`Move ${countText} to`, items);
+  }
+
+  async function deleteSelection(): Promise<void> {
+    if (await confirmAndDelete(panels)) bulkEditor.clearUndo();
   }
 
   const moreItems: MenuItem[] = [
@@ -104,7 +100,7 @@ export function useSelectionActions(
     { label: 'Spline', onSelect: () => showMaterialMenu('spline') },
     { label: 'Width', onSelect: () => showDimensionDialog('width') },
     { label: 'Height', onSelect: () => showDimensionDialog('height') },
-    { label: 'Delete', onSelect: () => confirmAndDelete(panels) },
+    { label: 'Delete', onSelect: deleteSelection },
     { label: 'More', onSelect: () => showMenu(countText, moreItems) },
   ];
 }

@@ -12,12 +12,15 @@ import type { Project } from '../../../utils/model/project';
 import { buildPlanDrawing, type PlanDrawing } from '../../../utils/templates/buildPlanDrawing';
 import type { SectionPlan } from '../../../utils/templates/SectionPlan';
 import { formatArea } from '../../../utils/units/formatArea';
+import { useKeypad } from '../../forms/KeypadProvider';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../../ui/Text';
 
 const DRAWING_WIDTH = 280;
 const WINDOW_HEIGHT_RATIO = 0.14;
+/** In a shorter window, the drawing and the keypad would cover the focused field. */
+const MIN_WINDOW_HEIGHT_WITH_KEYPAD = 660;
 
 function formatPath(polygons: PlanDrawing['polygons']): string {
   return polygons.map(({ points }) => `M${formatPoints(points)}Z`).join('');
@@ -50,11 +53,15 @@ function Wireframe({ drawing, height }: { drawing: PlanDrawing; height: number }
 type Props = { project: Project; schema: z.ZodType<SectionPlan[]> };
 
 /** Draws what the enclosing form would create. */
-export function PlanPreview({ project, schema }: Props): ReactElement {
+export function PlanPreview({ project, schema }: Props): ReactElement | null {
   const locale = useLocale();
   const { colors } = useTheme();
-  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const isKeypadOpen = useKeypad().target !== null;
+  const height = Math.round(windowHeight * WINDOW_HEIGHT_RATIO);
   const plans = schema.safeParse(useWatch()).data;
+  if (isKeypadOpen && windowHeight / fontScale < MIN_WINDOW_HEIGHT_WITH_KEYPAD) return null;
+
   const panels = plans?.flatMap((plan) => plan.panels) ?? [];
   const frameStyle = {
     minHeight: height + 2 * SPACING.xl,

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { UnitSystem } from '../../../utils/model/fields';
 import { suggestBayCount } from '../../../utils/templates/templateDefaults';
@@ -8,13 +8,14 @@ import {
   hasRise,
   MAX_DOOR_COUNT,
   MAX_WALL_COUNT,
+  MIN_MANSARD_BAY_COUNTS,
   TEMPLATE_KIND_LABELS,
 } from '../../../utils/templates/TemplateInput';
-import { type LengthInput, parseLength } from '../../../utils/units/parseLength';
+import { parseLength, type LengthInput } from '../../../utils/units/parseLength';
 import { ChoiceField } from '../../forms/ChoiceField';
 import { CountField } from '../../forms/CountField';
 import { LengthField } from '../../forms/LengthField';
-import { type Choice, listChoices } from '../../ui/choices';
+import { listChoices, type Choice } from '../../ui/choices';
 import { FillRow } from '../../ui/FillRow';
 import { Text } from '../../ui/Text';
 import { ChairRailFields } from './ChairRailFields';
@@ -29,7 +30,7 @@ function listCountChoices(minimum: number, maximum: number): Choice<number>[] {
 }
 
 export function TemplateFields({ unitSystem }: { unitSystem: UnitSystem }): ReactElement {
-  const { control, setValue } = useFormContext<TemplateDraft>();
+  const { control, getFieldState, getValues, setValue } = useFormContext<TemplateDraft>();
   const [kind, wallCount] = useWatch({ control, name: ['kind', 'wallCount'] });
   const [editedCounts, setEditedCounts] = useState({ lengthBayCount: false, depthBayCount: false });
   const isDepthShown = hasDepth({ kind, wallCount });
@@ -38,8 +39,15 @@ export function TemplateFields({ unitSystem }: { unitSystem: UnitSystem }): Reac
   /** A bay count follows its length until the user sets it. */
   function updateBayCount(name: BayCountName, length: LengthInput): void {
     const result = parseLength(length, unitSystem);
-    if (!editedCounts[name] && 'lengthUm' in result)
-      setValue(name, String(suggestBayCount(result.lengthUm)));
+    if (editedCounts[name] || 'error' in result) return;
+    const minimumCount = getValues('kind') === 'mansard' ? MIN_MANSARD_BAY_COUNTS[name] : 1;
+    const count = Math.max(suggestBayCount(result.lengthUm), minimumCount);
+    setValue(name, String(count), { shouldValidate: getFieldState(name).invalid });
+  }
+
+  function updateBayCounts(): void {
+    updateBayCount('lengthBayCount', getValues('lengthUm'));
+    updateBayCount('depthBayCount', getValues('depthUm'));
   }
 
   function renderBayCount(name: BayCountName, label: string): ReactElement {
@@ -59,6 +67,7 @@ export function TemplateFields({ unitSystem }: { unitSystem: UnitSystem }): Reac
         label="Enclosure shape"
         isLabelHidden
         choices={listChoices(TEMPLATE_KIND_LABELS)}
+        onChange={updateBayCounts}
       />
       {kind === 'lanai' && (
         <ChoiceField
@@ -74,7 +83,7 @@ export function TemplateFields({ unitSystem }: { unitSystem: UnitSystem }): Reac
           unitSystem={unitSystem}
           nextFieldName={isDepthShown ? 'depthUm' : 'wallHeightUm'}
           autoFocus
-          onChange={(length) => updateBayCount('lengthBayCount', length)}
+          onChange={updateBayCounts}
         />
         {isDepthShown && (
           <LengthField
@@ -82,7 +91,7 @@ export function TemplateFields({ unitSystem }: { unitSystem: UnitSystem }): Reac
             label="Depth from house"
             unitSystem={unitSystem}
             nextFieldName="wallHeightUm"
-            onChange={(depth) => updateBayCount('depthBayCount', depth)}
+            onChange={updateBayCounts}
           />
         )}
       </FillRow>

@@ -10,10 +10,10 @@ export async function listMissingPrices(
   projectId: string,
 ): Promise<string[]> {
   const job = await database.runRead((executor) => getJob(executor, projectId));
-  const { missingLabor, missingMaterials } = listEstimateWarnings(job, locale);
-  const messages = [...missingLabor, ...missingMaterials].map(({ message }) => message);
+  const { inputWarnings, missingMaterials } = listEstimateWarnings(job, locale);
+  const messages = [...inputWarnings, ...missingMaterials].map(({ message }) => message);
   const hasLines = listOfferedOptions(job).every(
     (option) => priceJob(applyOption(job, option)).lines.length > 0,
   );
-  return messages.length > 0 || hasLines ? messages : ['It offers a price without any work.'];
+  return hasLines ? messages : [...messages, 'It would show a total of 0.'];
 }

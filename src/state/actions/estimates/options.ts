@@ -2,32 +2,34 @@ import { getNextSortOrder } from '../../../utils/collections/getNextSortOrder';
 import { UserFacingError } from '../../../utils/errors/UserFacingError';
 import { MAX_QUOTE_OPTION_COUNT } from '../../../utils/model/limits';
 import type { QuoteOption } from '../../../utils/model/quoteOption';
+import { isMarkedForWork } from '../../../utils/panels/panelState';
 import { BASE_OPTION, type OptionDetails } from '../../../utils/pricing/quoteOptions';
-import { listProjectRows } from '../../database/repositories/jobRepository';
+import { getJob, listProjectRows } from '../../database/repositories/jobRepository';
 import { deleteRows, updateRow, upsertRows } from '../../database/rows';
 import { tables } from '../../database/tables';
 import type { Dependencies } from '../../services/Dependencies';
 import { runProjectTransaction } from '../projects/runProjectTransaction';
 
-/** The first added option becomes option 2, after the job as it is. */
+/** The first added option becomes option 2, after the job as it is, unless that has no work. */
 export function addOption(
   dependencies: Dependencies,
   projectId: string,
   details: OptionDetails,
 ): Promise<void> {
   return runProjectTransaction(dependencies, projectId, async (executor) => {
-    const options = await listProjectRows(executor, tables.quoteOptions, projectId);
+    const { options, panels, charges } = await getJob(executor, projectId);
     if (options.length >= MAX_QUOTE_OPTION_COUNT) {
       throw new UserFacingError(`A quote holds up to ${MAX_QUOTE_OPTION_COUNT} options.`);
     }
-    const newOptions = (options.length === 0 ? [BASE_OPTION, details] : [details]).map(
-      (option, index) => ({
-        ...option,
-        id: dependencies.createId(),
-        projectId,
-        sortOrder: getNextSortOrder(options) + index,
-      }),
-    );
+    const hasBaseWork = panels.some(isMarkedForWork) || charges.length > 0;
+    const newOptions = (
+      options.length === 0 && hasBaseWork ? [BASE_OPTION, details] : [details]
+    ).map((option, index) => ({
+      ...option,
+      id: dependencies.createId(),
+      projectId,
+      sortOrder: getNextSortOrder(options) + index,
+    }));
     await upsertRows(executor, tables.quoteOptions, newOptions);
   });
 }

@@ -6,6 +6,7 @@ import { upsertRows } from '../../database/rows';
 import { tables } from '../../database/tables';
 import type { Dependencies } from '../../services/Dependencies';
 import { runProjectTransaction } from '../projects/runProjectTransaction';
+import type { UndoRecord } from './editPanels';
 
 /** Appends the panels to `sectionId`. Those that shared a bay still do. */
 export function movePanels(
@@ -13,7 +14,7 @@ export function movePanels(
   projectId: string,
   panelIds: string[],
   sectionId: string,
-): Promise<void> {
+): Promise<UndoRecord> {
   const selectedIds = new Set(panelIds);
   return runProjectTransaction(dependencies, projectId, async (executor) => {
     const panels = await listProjectPanels(executor, projectId);
@@ -23,9 +24,17 @@ export function movePanels(
       .map((bay) => bay.filter(({ id }) => selectedIds.has(id)))
       .flatMap((bay) => bay.map((panel, index) => ({ ...panel, isStacked: index > 0 })))
       .map((panel, index) => ({ ...panel, sectionId, sortOrder: firstSortOrder + index }));
-    await upsertRows(executor, tables.panels, [
-      ...listUnstackedPanels(outsidePanels, panelIds),
-      ...movedPanels,
-    ]);
+    const changedPanels = [...listUnstackedPanels(outsidePanels, panelIds), ...movedPanels];
+    await upsertRows(executor, tables.panels, changedPanels);
+
+    const changedIds = new Set(changedPanels.map(({ id }) => id));
+    return new Map(
+      panels
+        .filter(({ id }) => changedIds.has(id))
+        .map((panel) => [
+          panel.id,
+          { sectionId: panel.sectionId, sortOrder: panel.sortOrder, isStacked: panel.isStacked },
+        ]),
+    );
   });
 }
