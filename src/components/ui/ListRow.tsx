@@ -8,6 +8,7 @@ import { Column } from './Column';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 type Props = {
   title: string;
@@ -19,14 +20,16 @@ type Props = {
 
 export function ListRow({ title, detail, value, icon: Icon, onPress }: Props): ReactElement {
   const { colors } = useTheme();
+  const isValueBelow = useHasLargeText();
   const content = (
     <Row>
       {Icon && <Icon size={22} color={colors.primary} style={styles.icon} />}
       <Column isFlexible>
         <Text>{title}</Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}
+        {value !== undefined && isValueBelow && <Text variant="bodyStrong">{value}</Text>}
       </Column>
-      {value !== undefined && (
+      {value !== undefined && !isValueBelow && (
         <Text variant="bodyStrong" style={styles.value}>
           {value}
         </Text>

@@ -42,6 +42,7 @@ type Props<Value> = {
 
 const BOX_WIDTH = 84;
 const BOX_WIDTH_WITH_SUFFIX = 132;
+const MAX_BOX_SCALE = 1.6;
 
 /** A number that is saved on each valid edit, because a tap on a button does not blur it. */
 export function EstimateInput<Value extends DecimalString | null>(
@@ -50,6 +51,8 @@ export function EstimateInput<Value extends DecimalString | null>(
   const { ref, label, value, schema, onSave } = props;
   const locale = useLocale();
   const { fontScale } = useWindowDimensions();
+  const boxWidth =
+    Math.min(fontScale, MAX_BOX_SCALE) * (props.suffix ? BOX_WIDTH_WITH_SUFFIX : BOX_WIDTH);
   const [typedText, setTypedText] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isFocused, setIsFocused] = useState(false);
@@ -111,7 +114,7 @@ export function EstimateInput<Value extends DecimalString | null>(
           {props.amountText !== undefined && <Text variant="bodyStrong">{props.amountText}</Text>}
         </View>
         <Row>
-          <View style={{ width: fontScale * (props.suffix ? BOX_WIDTH_WITH_SUFFIX : BOX_WIDTH) }}>
+          <View style={{ width: boxWidth }}>
             <InputBox
               ref={inputRef}
               label={label}

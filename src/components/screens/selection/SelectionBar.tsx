@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useBackButtonPress } from '../../../state/hooks/useBackButtonPress';
 import { splitIntoChunks } from '../../../utils/collections/splitIntoChunks';
 import type { Job } from '../../../utils/model/job';
@@ -8,18 +7,18 @@ import { Button } from '../../ui/Button';
 import { ChipRow } from '../../ui/ChipRow';
 import { FillRow } from '../../ui/FillRow';
 import { Text } from '../../ui/Text';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import type { BulkEditor } from './useBulkEdit';
 import type { PanelSelection } from './usePanelSelection';
 import { useSelectionActions } from './useSelectionActions';
 
 const BUTTONS_PER_ROW = 4;
-/** With larger text the rows wrap and leave no room for the panels. */
-const MAX_FONT_SCALE_FOR_ROWS = 1.3;
 
 type Props = { job: Job; selection: PanelSelection; bulkEditor: BulkEditor };
 
 export function SelectionBar({ job, selection, bulkEditor }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  // With large text the rows would wrap and leave no room for the panels.
+  const hasLargeText = useHasLargeText();
   const panels = job.panels.filter(({ id }) => selection.selectedIds?.has(id));
   const actions = useSelectionActions(job, panels, bulkEditor);
   useBackButtonPress(selection.stopSelecting, useIsFocused());
@@ -38,7 +37,7 @@ export function SelectionBar({ job, selection, bulkEditor }: Props): ReactElemen
       <Text aria-live="polite" variant="captionStrong">
         {panels.length === 0 ? 'Tap panels to select them' : `${panels.length} selected`}
       </Text>
-      {fontScale > MAX_FONT_SCALE_FOR_ROWS ? (
+      {hasLargeText ? (
         <ChipRow label="Edit the selected panels" isScrollable>
           {buttons}
         </ChipRow>
