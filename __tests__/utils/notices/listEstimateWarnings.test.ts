@@ -18,7 +18,10 @@ function listMessages(panels: Partial<Panel>[], overrides: Parameters<typeof bui
 }
 
 test.each<[string, Partial<Panel>[]]>([
-  ['F1 has no mesh.', [{ meshMaterialId: null }, { action: 'respline', meshMaterialId: null }]],
+  [
+    'F1 has no mesh.',
+    [{ meshMaterialId: null }, { damage: 'loose', action: 'respline', meshMaterialId: null }],
+  ],
   ['F1 and F2 have no spline.', [{ splineMaterialId: null }, { splineMaterialId: null }]],
   [
     'F1 is missing but set to Respline, so it gets no mesh.',
