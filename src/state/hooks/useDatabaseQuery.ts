@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import type { DatabaseWork } from '../database/createDatabase';
 import { useDependencies } from './DependenciesContext';
@@ -16,6 +16,7 @@ export type Query<Data> = {
  */
 export function useDatabaseQuery<Data>(readData: DatabaseWork<Data>): Query<Data> {
   const { database } = useDependencies();
+  const navigation = useNavigation();
   const [data, setData] = useState<Data>();
   const [hasFailed, setHasFailed] = useState(false);
   const latestRequestIdRef = useRef(0);
@@ -35,8 +36,17 @@ export function useDatabaseQuery<Data>(readData: DatabaseWork<Data>): Query<Data
   useFocusEffect(
     useCallback(() => {
       void reloadData();
-      return database.subscribeToCommits(reloadData);
-    }, [database, reloadData]),
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      // The timer lets a screen that closes after its save skip the reload.
+      const unsubscribe = database.subscribeToCommits(() => {
+        clearTimeout(timer);
+        timer = setTimeout(() => navigation.isFocused() && reloadData());
+      });
+      return () => {
+        clearTimeout(timer);
+        unsubscribe();
+      };
+    }, [database, navigation, reloadData]),
   );
 
   return { data, hasFailed, reloadData };
