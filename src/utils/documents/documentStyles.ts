@@ -2,7 +2,7 @@
 export const DOCUMENT_STYLES = `
 * { box-sizing: border-box; margin: 0; }
 body { font: 10pt/1.4 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif; color: #0F1E26;
-  font-variant-numeric: tabular-nums; overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
+  font-variant-numeric: tabular-nums; overflow-wrap: anywhere; -webkit-text-size-adjust: none; orphans: 1; widows: 1; }
 h1 { font-size: 22pt; line-height: 1.15; color: #08566F; }
 h2 { margin: 16pt 0 5pt; font-size: 12pt; color: #08566F; break-after: avoid; page-break-after: avoid; }
 h3 { margin: 8pt 0 3pt; font-size: 10pt; break-after: avoid; page-break-after: avoid; }

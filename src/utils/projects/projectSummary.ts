@@ -1,15 +1,14 @@
-import type { DecimalString } from '../decimal/DecimalString';
 import type { Project, ProjectStatus } from '../model/project';
+import type { QuoteVersion } from '../model/quoteVersion';
 
-export type QuoteTotal = { total: DecimalString; currency: string };
+type QuoteSummary = Pick<QuoteVersion, 'quoteNo' | 'total' | 'currency'>;
 
 export type ProjectSummary = Pick<
   Project,
   'id' | 'customerName' | 'siteAddress' | 'enclosureType' | 'status' | 'isSample' | 'updatedAt'
 > & {
-  quoteNo: string;
-  latestQuote: QuoteTotal | null;
-  acceptedQuote: QuoteTotal | null;
+  latestQuote: QuoteSummary | null;
+  acceptedQuote: QuoteSummary | null;
 };
 
 export type StatusFilter = ProjectStatus | 'all';
@@ -31,10 +30,12 @@ export function filterProjects(
   const words = normalizeSearchText(searchText)
     .split(/[\s,]+/)
     .filter(Boolean);
-  return projects.filter(({ status, customerName, siteAddress, quoteNo }) => {
+  return projects.filter(({ status, customerName, siteAddress, latestQuote }) => {
     if (statusFilter !== 'all' && status !== statusFilter) return false;
     if (words.length === 0) return true;
-    const projectText = normalizeSearchText(`${customerName} ${siteAddress} ${quoteNo}`);
+    const projectText = normalizeSearchText(
+      `${customerName} ${siteAddress} ${latestQuote?.quoteNo ?? ''}`,
+    );
     return words.every((word) => projectText.includes(word));
   });
 }

@@ -169,7 +169,9 @@ export const migration1: string[] = [
     pdfPath TEXT NOT NULL,
     snapshot TEXT NOT NULL
   ) STRICT`,
-  'CREATE INDEX quoteVersionsByProject ON quoteVersions (projectId, version, createdAt)',
+  // It covers the project list, which then reads no page that holds a snapshot.
+  `CREATE INDEX quoteVersionsByProject
+    ON quoteVersions (projectId, version, createdAt, status, quoteNo, total, currency)`,
 
   `CREATE TABLE acceptances (
     id TEXT PRIMARY KEY,
