@@ -11,7 +11,7 @@ import { buildJob, buildMesh, buildPanels, buildSpline } from './builders';
 import { buildQuoteOption } from './datasetBuilders';
 import { US_LOCALE } from './locales';
 
-export const QUOTE_DATES = { issuedOn: '2027-01-07', validUntil: '2027-02-06' };
+const QUOTE_DATES = { issuedOn: '2027-01-07', validUntil: '2027-02-06' };
 
 /** Two torn panels and an intact one, at $75 installed: $150, $180 with Pet mesh, $225 for all. */
 export function buildThreeOptionJob() {

@@ -46,6 +46,6 @@ svg { display: block; max-width: 100%; height: auto; }
 .strip { display: flex; border: 0.75pt dashed #74868F; }
 .piece { display: flex; flex-direction: column; justify-content: center; min-height: 30pt;
   padding: 2pt 0; border: 1pt solid #08566F; text-align: center; }
-.signature { margin-bottom: 3pt; border-bottom: 1pt solid #0F1E26; }
+.signature { width: 190pt; margin-bottom: 3pt; border-bottom: 1pt solid #0F1E26; }
 .signature-notice { font-size: 12pt; font-weight: 700; }
 `;

@@ -10,7 +10,7 @@ import {
 
 /** The ids are fixed so that loading the sample again adds no second set of materials. */
 export const SAMPLE_MESH_ID = 'sample-mesh';
-export const SAMPLE_PREMIUM_MESH_ID = 'sample-premium-mesh';
+const SAMPLE_PREMIUM_MESH_ID = 'sample-premium-mesh';
 export const SAMPLE_SPLINE_ID = 'sample-spline';
 
 const SAMPLE_STOCK = {

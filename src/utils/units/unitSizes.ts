@@ -1,6 +1,6 @@
 import type { AreaUnit, LengthUnit, UnitSystem } from '../model/fields';
 
-export const UM_PER_MILLIMETER = 1_000;
+const UM_PER_MILLIMETER = 1_000;
 export const UM_PER_CENTIMETER = 10_000;
 export const UM_PER_METER = 1_000_000;
 export const UM_PER_EIGHTH_INCH = 3_175;

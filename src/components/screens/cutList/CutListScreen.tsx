@@ -69,7 +69,7 @@ function CutListView({ job }: { job: Job }): ReactElement {
     />
   );
 
-  if (!optionJob.panels.some(isMarkedForWork)) {
+  if (job.options.length <= 1 && !optionJob.panels.some(isMarkedForWork)) {
     return (
       <Screen>
         {header}
