@@ -1,20 +1,37 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { buildJob, buildSection } from '../support/builders';
 import { openSeededProject } from './openSeededProject';
 import { performTouch } from './touchGestures';
 
-test('dragging a section changes the order of the project', async ({ page }) => {
-  const sections = [
-    buildSection(),
-    buildSection({ id: 'section-2', name: 'Left wall', sortOrder: 1 }),
-  ];
-  const user = await openSeededProject(page, buildJob({ sections }));
-  await user.pressButtons('Project menu', 'Reorder sections');
-  const handle = page.getByTestId('drag-handle-0');
-  await handle.tap({ trial: true });
-  const { x, y } = (await handle.boundingBox())!;
+const JOB = buildJob({
+  sections: [buildSection(), buildSection({ id: 'section-2', name: 'Left wall', sortOrder: 1 })],
+});
 
-  await performTouch(page, (progress) => [{ x: x + 24, y: y + 24 + 90 * progress }]);
+async function openReorderScreen(page: Page) {
+  const user = await openSeededProject(page, JOB);
+  await user.pressButtons('Project menu', 'Reorder sections');
+  return user;
+}
+
+/** The finger moves `initialOffset` dp in the first frame, and accelerates from there. */
+async function dragFirstRowDown(page: Page, initialOffset = 0) {
+  // Sortable.Grid ignores touches until it has measured its rows and positioned them absolutely.
+  const handle = page
+    .getByTestId('reorder-list')
+    .locator('[style*="position: absolute"]')
+    .getByTestId('drag-handle-0');
+  await handle.tap({ trial: true });
+  const { x, y, width, height } = (await handle.boundingBox())!;
+  await performTouch(page, (progress) => {
+    const offset = progress === 0 ? 0 : initialOffset + 90 * progress ** 2;
+    return [{ x: x + width / 2, y: y + height / 2 + offset }];
+  });
+}
+
+test('dragging a section changes the order of the project', async ({ page }) => {
+  const user = await openReorderScreen(page);
+
+  await dragFirstRowDown(page);
   await user.pressButtons('Done');
 
   await expect(page.getByRole('heading', { name: /wall/ })).toHaveCount(2);
@@ -22,4 +39,12 @@ test('dragging a section changes the order of the project', async ({ page }) => 
   await expect
     .poll(async () => (await getTop('Front wall')) - (await getTop('Left wall')))
     .toBeGreaterThan(0);
+});
+
+test('a drag that starts with a fast movement moves the row', async ({ page }) => {
+  const user = await openReorderScreen(page);
+
+  await dragFirstRowDown(page, 6);
+
+  await expect(user.findControl('button', 'Move Left wall up')).toBeDisabled();
 });

@@ -56,7 +56,11 @@ export function ReorderList({ items, onReorder }: Props): ReactElement {
   }
 
   return (
-    <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+    <Animated.ScrollView
+      testID="reorder-list"
+      ref={scrollViewRef}
+      contentContainerStyle={styles.content}
+    >
       <Sortable.Grid
         data={items}
         renderItem={renderRow}
@@ -64,6 +68,8 @@ export function ReorderList({ items, onReorder }: Props): ReactElement {
         customHandle
         activeItemScale={1.02}
         dragActivationDelay={0}
+        // Activation takes two frames, in which a fast drag exceeds the default offset of 5 dp.
+        dragActivationFailOffset={TOUCH_TARGET_SIZE}
         overDrag="vertical"
         scrollableRef={scrollViewRef}
         onDragEnd={({ data }) => onReorder(data)}
