@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildJob, buildPanels } from '../../../support/builders';
 import { goBack, pressButton, selectChoice } from '../../../support/userActions';
-import { dragScene, readScene, renderPreview, tapScene } from './renderPreview';
+import { dragScene, pinchScene, readScene, renderPreview, tapScene } from './renderPreview';
 
 const JOB = buildJob({
   panels: buildPanels([
@@ -74,6 +74,18 @@ test('an orbit of half a turn reverses the order of the panels', async () => {
 
   const [first, second] = (await readScene()).current;
   expect(first.center.x).toBeGreaterThan(second.center.x);
+});
+
+test('a pinch scales the model around the point between the fingers', async () => {
+  await renderPreview(JOB);
+  const [first, second] = (await readScene()).current.map(({ center }) => center);
+
+  pinchScene(first, 2);
+
+  expect((await readScene()).current.map(({ center }) => center.x)).toEqual([
+    expect.closeTo(first.x),
+    expect.closeTo(first.x + 2 * (second.x - first.x)),
+  ]);
 });
 
 test('the camera is where it was after the editor closes', async () => {

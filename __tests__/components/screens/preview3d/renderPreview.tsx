@@ -86,3 +86,8 @@ export function dragScene(translationX: number) {
   const events = [{ translationX: 0 }, { translationX: 0 }, { translationX }, { translationX }];
   fireGestureHandler(getByGestureTestId('scene-orbit'), events);
 }
+
+export function pinchScene({ x: focalX, y: focalY }: Point, endScale: number) {
+  const events = [1, endScale, endScale].map((scale) => ({ focalX, focalY, scale }));
+  fireGestureHandler(getByGestureTestId('scene-pinch'), events);
+}

@@ -29,6 +29,7 @@ export function createSceneGesture(
   // The worklets plugin gives each callback its own copy of a variable, so they share an object.
   const focalPoints = { start: { x: 0, y: 0 }, previous: { x: 0, y: 0 } };
   const pinch = Gesture.Pinch()
+    .withTestId('scene-pinch')
     .runOnJS(true)
     .onStart(({ focalX, focalY }) => {
       focalPoints.start = { x: focalX, y: focalY };
