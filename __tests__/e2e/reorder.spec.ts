@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { buildJob, buildSection } from '../support/builders';
+import { buildJob, buildPanels, buildSection } from '../support/builders';
 import { openSeededProject } from './openSeededProject';
 import { performTouch } from './touchGestures';
 
@@ -13,13 +13,21 @@ async function openReorderScreen(page: Page) {
   return user;
 }
 
+async function openSecondPage(page: Page) {
+  const user = await openSeededProject(page, buildJob({ panels: buildPanels(Array(42).fill({})) }));
+  await user.pressButtons('Front wall menu', 'Reorder panels');
+  await user.selectChoice('41–42');
+  return user;
+}
+
 /** The finger moves `initialOffset` dp in the first frame, and accelerates from there. */
 async function dragFirstRowDown(page: Page, initialOffset = 0) {
   // Sortable.Grid ignores touches until it has measured its rows and positioned them absolutely.
   const handle = page
     .getByTestId('reorder-list')
     .locator('[style*="position: absolute"]')
-    .getByTestId('drag-handle-0');
+    .getByTestId('drag-handle')
+    .first();
   await handle.tap({ trial: true });
   const { x, y, width, height } = (await handle.boundingBox())!;
   await performTouch(page, (progress) => {
@@ -47,4 +55,23 @@ test('a drag that starts with a fast movement moves the row', async ({ page }) =
   await dragFirstRowDown(page, 6);
 
   await expect(user.findControl('button', 'Move Left wall up')).toBeDisabled();
+});
+
+test('a drag on the second page is saved at that position', async ({ page }) => {
+  const user = await openSecondPage(page);
+
+  await dragFirstRowDown(page);
+  await user.pressButtons('Done', 'Front wall menu', 'Reorder panels');
+  await user.selectChoice('41–42');
+
+  await expect(page.getByTestId('reorder-list').getByText(/^F\d+$/)).toHaveText(['F42', 'F41']);
+});
+
+test('a row that moves to the previous page stays in the viewport', async ({ page }) => {
+  const user = await openSecondPage(page);
+
+  await user.pressButtons('Move F41 up');
+
+  await expect(user.findControl('radio', '1–40')).toBeChecked();
+  await expect(user.findControl('button', 'Move F41 up')).toBeInViewport();
 });

@@ -1,90 +1,59 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
-import { Column } from '../../ui/Column';
-import { IconButton } from '../../ui/IconButton';
-import { Row } from '../../ui/Row';
-import { Text } from '../../ui/Text';
+import { splitIntoChunks } from '../../../utils/collections/splitIntoChunks';
+import { SPACING } from '../../theme/metrics';
+import { ChoiceChips } from '../../ui/ChoiceChips';
+import { ReorderPage } from './ReorderPage';
+import { type ReorderItem, ReorderRow } from './ReorderRow';
 
-export type ReorderItem = { id: string; name: string; detail?: string };
+/** `Sortable.Grid` mounts all of its rows, so a longer list is split into pages. */
+const ROWS_PER_PAGE = 40;
 
 type Props = { items: ReorderItem[]; onReorder: (items: ReorderItem[]) => void };
 
-/** Rows move by dragging the handle or with the arrow buttons. */
+/** Dragging moves a row within its page. The arrow buttons also move it to an adjacent page. */
 export function ReorderList({ items, onReorder }: Props): ReactElement {
-  const { colors } = useTheme();
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const [page, setPage] = useState({ index: 0, shouldScrollToEnd: false });
+  const itemsByPage = splitIntoChunks(items, ROWS_PER_PAGE);
+  const pageChoices = itemsByPage.map(({ length }, index) => ({
+    value: index,
+    label: `${index * ROWS_PER_PAGE + 1}–${index * ROWS_PER_PAGE + length}`,
+  }));
 
-  function renderRow({ item, index }: { item: ReorderItem; index: number }): ReactElement {
-    function moveItem(offset: number): void {
-      onReorder(items.toSpliced(index, 1).toSpliced(index + offset, 0, item));
+  function renderRow(item: ReorderItem): ReactElement {
+    const index = items.indexOf(item);
+    function moveItem(targetIndex: number): void {
+      onReorder(items.toSpliced(index, 1).toSpliced(targetIndex, 0, item));
+      const targetPageIndex = Math.floor(targetIndex / ROWS_PER_PAGE);
+      setPage({ index: targetPageIndex, shouldScrollToEnd: targetPageIndex < page.index });
     }
-    return (
-      <Row
-        gap="xs"
-        style={[styles.row, { backgroundColor: colors.surface, borderColor: colors.border }]}
-      >
-        <Sortable.Handle>
-          <View testID={`drag-handle-${index}`} style={styles.handle}>
-            <GripVertical size={22} color={colors.textSecondary} />
-          </View>
-        </Sortable.Handle>
-        <Column isFlexible>
-          <Text variant="bodyStrong">{item.name}</Text>
-          {item.detail !== undefined && <Text variant="caption">{item.detail}</Text>}
-        </Column>
-        <IconButton
-          icon={ChevronUp}
-          label={`Move ${item.name} up`}
-          isDisabled={index === 0}
-          onPress={() => moveItem(-1)}
-        />
-        <IconButton
-          icon={ChevronDown}
-          label={`Move ${item.name} down`}
-          isDisabled={index === items.length - 1}
-          onPress={() => moveItem(1)}
-        />
-      </Row>
-    );
+    return <ReorderRow item={item} index={index} itemCount={items.length} onMove={moveItem} />;
   }
 
   return (
-    <Animated.ScrollView
-      testID="reorder-list"
-      ref={scrollViewRef}
-      contentContainerStyle={styles.content}
-    >
-      <Sortable.Grid
-        data={items}
-        renderItem={renderRow}
-        rowGap={SPACING.sm}
-        customHandle
-        activeItemScale={1.02}
-        dragActivationDelay={0}
-        // Activation takes two frames, in which a fast drag exceeds the default offset of 5 dp.
-        dragActivationFailOffset={TOUCH_TARGET_SIZE}
-        overDrag="vertical"
-        scrollableRef={scrollViewRef}
-        onDragEnd={({ data }) => onReorder(data)}
+    <>
+      {pageChoices.length > 1 && (
+        <View style={styles.pageChoices}>
+          <ChoiceChips
+            label="Rows shown"
+            choices={pageChoices}
+            value={page.index}
+            onChange={(index) => setPage({ index, shouldScrollToEnd: false })}
+            isScrollable
+          />
+        </View>
+      )}
+      <ReorderPage
+        key={page.index}
+        items={itemsByPage[page.index] ?? []}
+        shouldScrollToEnd={page.shouldScrollToEnd}
+        renderRow={renderRow}
+        onReorder={(pageItems) => onReorder(itemsByPage.toSpliced(page.index, 1, pageItems).flat())}
       />
-    </Animated.ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACING.lg },
-  row: { paddingVertical: SPACING.xs, borderWidth: 1, borderRadius: RADIUS.card },
-  handle: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  pageChoices: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

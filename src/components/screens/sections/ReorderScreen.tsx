@@ -13,7 +13,8 @@ import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
-import { type ReorderItem, ReorderList } from './ReorderList';
+import { ReorderList } from './ReorderList';
+import type { ReorderItem } from './ReorderRow';
 
 function listPanelItems(job: Job, sectionId: string, locale: Locale): ReorderItem[] {
   return job.panels
