@@ -30,6 +30,18 @@ test.each<[string, string, Partial<Panel>]>([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('the Cut list does not mount the last of 1,000 sizes that are on no roll', async () => {
+  const overridesList = Array.from({ length: 1_000 }, (_, index) => ({
+    ...buildSize(20 + index / 8, 60),
+    meshMaterialId: null,
+  }));
+
+  await renderCutList(...overridesList);
+
+  expect(screen.getByText('F1')).toBeOnTheScreen();
+  expect(screen.queryByText('F1000')).toBeNull();
+});
+
 test('Add width puts an oversize piece on the new roll', async () => {
   await renderCutList(buildSize(102, 120));
 

@@ -5,9 +5,12 @@ import { deliverCrewSheet } from '../../../state/actions/documents/deliverCrewSh
 import { useAction } from '../../../state/hooks/useAction';
 import { useJob } from '../../../state/hooks/useJob';
 import { useLocale } from '../../../state/hooks/useServices';
+import { splitIntoChunks } from '../../../utils/collections/splitIntoChunks';
+import type { FormattedCut } from '../../../utils/cutPlan/formatCut';
 import {
   formatCutList,
   type CutListRow,
+  type FormattedCutList,
   type FormattedRoll,
 } from '../../../utils/cutPlan/formatCutList';
 import { joinDetails } from '../../../utils/format/formatList';
@@ -32,6 +35,28 @@ import { DeliveryButtons } from '../quotes/DeliveryButtons';
 import { CutDrawing } from './CutDrawing';
 import { useCutListOption } from './useCutListOption';
 
+/** The list mounts a card whole, so a long one is split. */
+const ROWS_PER_CARD = 20;
+
+type ListItem =
+  | { type: 'unplanned'; title: string; rows: CutListRow[] }
+  | { type: 'roll'; roll: FormattedRoll }
+  | { type: 'cut'; cut: FormattedCut };
+
+function listItems({ unplannedRows, rolls }: FormattedCutList): ListItem[] {
+  return [
+    ...splitIntoChunks(unplannedRows, ROWS_PER_CARD).map((rows, index): ListItem => ({
+      type: 'unplanned',
+      title: index === 0 ? 'Not on a roll' : 'Not on a roll, continued',
+      rows,
+    })),
+    ...rolls.flatMap((roll): ListItem[] => [
+      { type: 'roll', roll },
+      ...roll.cuts.map((cut): ListItem => ({ type: 'cut', cut })),
+    ]),
+  ];
+}
+
 function RowsCard({ title, rows }: { title: string; rows: CutListRow[] }): ReactElement | null {
   if (rows.length === 0) return null;
   return (
@@ -54,6 +79,11 @@ function RollHeading({ roll }: { roll: FormattedRoll }): ReactElement {
       <Text variant="caption">{roll.meshName}</Text>
     </View>
   );
+}
+
+function renderItem({ item }: { item: ListItem }): ReactElement {
+  if (item.type === 'unplanned') return <RowsCard title={item.title} rows={item.rows} />;
+  return item.type === 'roll' ? <RollHeading roll={item.roll} /> : <CutDrawing cut={item.cut} />;
 }
 
 function CutListView({ job }: { job: Job }): ReactElement {
@@ -111,14 +141,11 @@ function CutListView({ job }: { job: Job }): ReactElement {
             )}
             <RowsCard title="To load" rows={cutList.loadRows} />
             <JobNoticeList job={job} notices={cutList.notices} />
-            <RowsCard title="Not on a roll" rows={cutList.unplannedRows} />
           </Column>
         }
-        data={cutList.rolls.flatMap((roll) => [roll, ...roll.cuts])}
-        getItemType={(item) => ('cuts' in item ? 'roll' : 'cut')}
-        renderItem={({ item }) =>
-          'cuts' in item ? <RollHeading roll={item} /> : <CutDrawing cut={item} />
-        }
+        data={listItems(cutList)}
+        getItemType={(item) => item.type}
+        renderItem={renderItem}
       />
     </Screen>
   );
